@@ -19,4 +19,5 @@ const config = mergeConfig(defaultConfig, {
 module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
+  disableTypeScriptGeneration: true,
 });
