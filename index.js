@@ -1,0 +1,7 @@
+// Must be first: uuid and bcryptjs need crypto.getRandomValues.
+import 'react-native-get-random-values';
+import './global.css';
+import { createDeviceServices } from './src/services';
+import { registerApp } from './src/services/registerApp';
+
+registerApp(createDeviceServices());

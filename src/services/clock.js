@@ -1,0 +1,3 @@
+export { getTimeZone } from 'react-native-localize';
+
+export const getNow = () => new Date();

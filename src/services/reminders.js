@@ -1,0 +1,100 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  TriggerType,
+} from '@notifee/react-native';
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+import { createPressEmitter } from './reminderPresses';
+
+const CHANNEL_ID = 'reminders';
+const GRANTED_STATUSES = [
+  AuthorizationStatus.AUTHORIZED,
+  AuthorizationStatus.PROVISIONAL,
+];
+
+const getIdPrefix = habitId => `${habitId}:`;
+
+const escapeHtml = text =>
+  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
+
+const buildNotification = (habitId, timestamp, body) => {
+  // Notifee parses notification text as HTML on Android only.
+  const text = Platform.OS === 'android' ? escapeHtml(body) : body;
+
+  return {
+    id: `${getIdPrefix(habitId)}${timestamp}`,
+    body: text,
+    data: { habitId },
+    android: {
+      channelId: CHANNEL_ID,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+      style: { type: AndroidStyle.BIGTEXT, text },
+      sound: 'default',
+    },
+    ios: { sound: 'default' },
+  };
+};
+
+const buildTrigger = timestamp => ({
+  type: TriggerType.TIMESTAMP,
+  timestamp,
+  // Inexact, so it needs no SCHEDULE_EXACT_ALARM permission.
+  alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+});
+
+const getPermissionStatus = async () => {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  const isAuthorized = GRANTED_STATUSES.includes(authorizationStatus);
+  const isChannelBlocked = await notifee.isChannelBlocked(CHANNEL_ID);
+  return isAuthorized && !isChannelBlocked ? 'granted' : 'denied';
+};
+
+const requestPermission = async () => {
+  await notifee.requestPermission();
+  return getPermissionStatus();
+};
+
+const schedule = async (habitId, fireDates, body) => {
+  if ((await getPermissionStatus()) === 'denied') {
+    return { ok: false, reason: 'denied' };
+  }
+  // For an existing channel, this updates the name to the current language.
+  await notifee.createChannel({
+    id: CHANNEL_ID,
+    name: i18next.t('reminders.channelName'),
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
+  for (const fireDate of fireDates) {
+    const timestamp = fireDate.getTime();
+    if (timestamp > Date.now()) {
+      await notifee.createTriggerNotification(
+        buildNotification(habitId, timestamp, body),
+        buildTrigger(timestamp),
+      );
+    }
+  }
+  return { ok: true };
+};
+
+const cancelForHabit = async habitId => {
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(
+    pendingIds.filter(id => id.startsWith(getIdPrefix(habitId))),
+  );
+};
+
+const cancelAll = () => notifee.cancelAllNotifications();
+
+export const createReminders = () => ({
+  requestPermission,
+  getPermissionStatus,
+  schedule,
+  cancelForHabit,
+  cancelAll,
+  subscribeToPress: createPressEmitter().subscribeToPress,
+});
