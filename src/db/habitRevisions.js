@@ -1,0 +1,29 @@
+import { createPlaceholders, defineTable } from './table';
+
+const table = defineTable('habitRevisions', {
+  booleans: ['isPaused', 'endsPause'],
+  objects: ['schedule'],
+});
+
+export const replaceRevisionRow = table.replace;
+
+export const deleteRevisionsAfter = (database, habitId, date) =>
+  database.execute(
+    'DELETE FROM habitRevisions WHERE habitId = ? AND effectiveDate > ?',
+    [habitId, date],
+  );
+
+/** Selects each habit's revisions in the range, and its last one before it. */
+export const selectRevisions = (database, habitIds, { startDate, endDate }) =>
+  table.select(
+    database,
+    `SELECT revision.* FROM habits
+     CROSS JOIN habitRevisions AS revision ON revision.habitId = habits.id
+     WHERE habits.id IN (${createPlaceholders(habitIds)})
+       AND revision.effectiveDate BETWEEN (
+         SELECT coalesce(max(effectiveDate), '') FROM habitRevisions
+         WHERE habitId = habits.id AND effectiveDate < ?
+       ) AND ?
+     ORDER BY revision.effectiveDate`,
+    [...habitIds, startDate, endDate],
+  );
