@@ -11,7 +11,8 @@ const ALLOWED_IMPORTS = {
   commands: ['queries', 'db', ...SHARED_LAYERS],
   queries: ['db', ...SHARED_LAYERS],
   db: SHARED_LAYERS,
-  services: SHARED_LAYERS,
+  // The iOS time picker renders in the shared dialog.
+  services: ['components', ...SHARED_LAYERS],
   constants: SHARED_LAYERS,
   localization: SHARED_LAYERS,
   domain: [],
