@@ -24,8 +24,19 @@ const IosTimePicker = ({
   // UIDatePicker has no clock format property; it reads the locale's hour cycle.
   const locale = `${languageTag}@hours=${is24Hour ? 'h23' : 'h12'}`;
 
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant="primary"
+        onPress={() => onConfirm(selectedTime)}
+      />
+      <Button label={cancelLabel} variant="ghost" onPress={onCancel} />
+    </>
+  );
+
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <Dialog title={title} footer={footer} onClose={onCancel}>
       <View className="items-center">
         <DateTimePicker
           testID="time-picker"
@@ -40,12 +51,6 @@ const IosTimePicker = ({
           }
         />
       </View>
-      <Button
-        label={confirmLabel}
-        variant="primary"
-        onPress={() => onConfirm(selectedTime)}
-      />
-      <Button label={cancelLabel} variant="ghost" onPress={onCancel} />
     </Dialog>
   );
 };

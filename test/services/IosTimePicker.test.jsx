@@ -2,7 +2,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import IosTimePicker from '../../src/services/IosTimePicker';
 
 // The shared components need the app's providers and have their own tests.
-jest.mock('../../src/components/Dialog', () => 'Dialog');
+jest.mock('../../src/components/Dialog', () => {
+  return ({ children, footer }) => (
+    <>
+      {children}
+      {footer}
+    </>
+  );
+});
 jest.mock('../../src/components/Button', () => {
   const { Text } = require('react-native');
   return ({ label, onPress }) => <Text onPress={onPress}>{label}</Text>;
