@@ -1,0 +1,4 @@
+import { toLocalDate } from '../domain/time';
+
+export const getToday = clock =>
+  toLocalDate(clock.getNow(), clock.getTimeZone());
