@@ -1,0 +1,18 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import i18n from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from './en.json';
+import { FALLBACK_LANGUAGE } from './languages';
+
+i18n.use(initReactI18next).init({
+  resources: {
+    en: { translation: en },
+  },
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  // React Native renders no HTML, so escaping would alter the users' text.
+  interpolation: { escapeValue: false },
+});
+
+export default i18n;
