@@ -1,0 +1,28 @@
+import { Modal, View } from 'react-native';
+import { useAppearance } from '../context/AppearanceProvider';
+
+/** A full-screen modal, open while mounted. `onClose` handles Android's back. */
+const ThemedModal = ({ onClose, children }) => {
+  const { colorVariables } = useAppearance();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* A modal is outside the view that defines the colour variables. */}
+      <View
+        className="flex-1"
+        style={colorVariables}
+        onAccessibilityEscape={onClose}
+      >
+        {children}
+      </View>
+    </Modal>
+  );
+};
+
+export default ThemedModal;
