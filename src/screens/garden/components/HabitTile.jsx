@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import Plant, { PLANT_HEIGHT_RATIO } from '../../../components/Plant';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { usePlantMotion } from '../hooks/usePlantMotion';
+import {
+  getAccessibilityLabel,
+  getFoliageScale,
+  getPlantState,
+} from '../plantPresentation';
+import BulkAddButton from './BulkAddButton';
+import ConfettiBurst from './ConfettiBurst';
+import IconRing from './IconRing';
+import PlantLabel from './PlantLabel';
+import WateringEffect from './WateringEffect';
+
+const MAX_PLANT_WIDTH = 176;
+const MIN_BULK_ADD_TARGET = 10;
+
+/** Takes a habit of `getHabitsForDate` as primitive props, so that `memo` holds. */
+const HabitTile = ({ width, idleOffset, ...habit }) => {
+  const { t } = useTranslation();
+  const motion = usePlantMotion({
+    scale: getFoliageScale(habit),
+    isDrooping: habit.isDrooping,
+    idleOffset,
+  });
+  const { effects, handlePress, addCount, removeOne } = useEntryActions(
+    habit,
+    motion.bounceFrom,
+  );
+  const plantWidth = Math.min(MAX_PLANT_WIDTH, Math.round(width * 0.8));
+  const isCounting = habit.kind === 'count' && habit.isEditable;
+
+  // A yes/no habit has no long-press, so that a slow tap completes it too.
+  const counterProps = isCounting && {
+    onLongPress: removeOne,
+    accessibilityActions: [
+      { name: 'addOne', label: t('common.add', { amount: 1 }) },
+      { name: 'removeOne', label: t('common.subtract', { amount: 1 }) },
+    ],
+    onAccessibilityAction: ({ nativeEvent }) =>
+      nativeEvent.actionName === 'addOne' ? addCount(1) : removeOne(),
+  };
+
+  return (
+    <View style={{ width }}>
+      <Pressable
+        testID="habit-tile"
+        role="button"
+        aria-label={getAccessibilityLabel(t, habit)}
+        aria-disabled={!habit.isEditable}
+        onPressIn={motion.startPress}
+        onPressOut={motion.endPress}
+        onPress={handlePress}
+        {...counterProps}
+      >
+        <Animated.View style={motion.pressStyle}>
+          <View className="self-center">
+            <Plant
+              species={habit.species}
+              stage={habit.stage}
+              state={getPlantState(habit)}
+              width={plantWidth}
+              foliageStyle={motion.foliageStyle}
+            />
+            <View className="absolute -right-3 bottom-2">
+              <IconRing {...habit} />
+            </View>
+            {effects.wateringKey > 0 && (
+              <WateringEffect key={effects.wateringKey} />
+            )}
+          </View>
+          <PlantLabel {...habit} />
+        </Animated.View>
+      </Pressable>
+      {isCounting && habit.target >= MIN_BULK_ADD_TARGET && (
+        <View
+          className="absolute -ml-2 -mt-[60px]"
+          style={{
+            top: plantWidth * PLANT_HEIGHT_RATIO,
+            left: (width - plantWidth) / 2,
+          }}
+        >
+          <BulkAddButton title={habit.title} onAdd={addCount} />
+        </View>
+      )}
+      {effects.confettiKey > 0 && (
+        <ConfettiBurst key={effects.confettiKey} radius={plantWidth * 0.65} />
+      )}
+    </View>
+  );
+};
+
+export default memo(HabitTile);
