@@ -43,3 +43,12 @@ export const canDeleteException = (exception, today) =>
 /** An exception whose `childId` is null applies to every child. */
 export const appliesToChild = (exception, childId) =>
   exception.childId === null || exception.childId === childId;
+
+/** Returns the draft of a one-day exception with the reason 'sick'. */
+export const createSickDay = (childId, date) => ({
+  childId,
+  reason: 'sick',
+  startDate: date,
+  endDate: date,
+  repeatWeeks: 0,
+});

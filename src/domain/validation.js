@@ -6,6 +6,7 @@ import { getDayDifference } from './dates';
 import { AppError } from './errors';
 import { SPECIES } from './growth';
 import { HABIT_KINDS, normalizeHabit, ROUTINES, UNITS } from './habits';
+import { normalizeRecoveryCode, RECOVERY_CODE_LENGTH } from './recoveryCode';
 import { ALL_WEEKDAYS, SCHEDULE_MODES } from './schedule';
 import {
   EXCEPTION_REASONS,
@@ -44,13 +45,11 @@ const validateTarget = target =>
     ? null
     : INVALID;
 
-const validateSchedule = ({ mode, days }) => {
+const validateDays = ({ mode, days }) => {
   if (mode === 'custom' && days.length === 0) {
     return { code: 'noDays' };
   }
-  return days.every(day => ALL_WEEKDAYS.includes(day))
-    ? validateOption(mode, SCHEDULE_MODES)
-    : INVALID;
+  return days.every(day => ALL_WEEKDAYS.includes(day)) ? null : INVALID;
 };
 
 const validateTime = time => (TIME_PATTERN.test(time) ? null : INVALID);
@@ -77,7 +76,8 @@ export const validateHabit = draft => {
     kind: validateOption(habit.kind, HABIT_KINDS),
     target: validateTarget(habit.target),
     unit: habit.kind === 'count' && validateOption(habit.unit, UNITS),
-    schedule: validateSchedule(habit.schedule),
+    'schedule.mode': validateOption(habit.schedule.mode, SCHEDULE_MODES),
+    'schedule.days': validateDays(habit.schedule),
     reminderTime:
       habit.reminderTime !== null && validateTime(habit.reminderTime),
     waterInterval:
@@ -113,6 +113,11 @@ export const validateScheduleException = (draft, today) =>
     repeatWeeks: validateOption(draft.repeatWeeks, REPEAT_WEEKS),
     endDate: validateRange(draft, today),
   });
+
+export const validateRecoveryCode = ({ code }) =>
+  normalizeRecoveryCode(code).length === RECOVERY_CODE_LENGTH
+    ? {}
+    : { code: { code: 'codeLength', max: RECOVERY_CODE_LENGTH } };
 
 export const assertValid = errors => {
   if (Object.keys(errors).length > 0) {
