@@ -4,7 +4,7 @@ import { repeatCount } from './seed';
 
 const TEETH = {
   title: 'Brush teeth',
-  icon: 'tooth',
+  icon: 'toothbrush',
   species: 'cherry',
   reminderTime: '19:00',
 };

@@ -16,7 +16,7 @@ export const SCENARIO_PIN = '1234';
 
 export const createHabitDraft = (fields = {}) => ({
   title: 'Brush teeth',
-  icon: 'tooth',
+  icon: 'toothbrush',
   species: 'apple',
   routine: 'anytime',
   kind: 'check',

@@ -1,11 +1,12 @@
-// Emoji 11 or older, so that Android 9 draws them all. A habit stores the key,
-// and `icons.<key>` is its name for screen readers.
+// A habit stores the key, and `icons.<key>` is its name for screen readers.
 export const HABIT_ICONS = {
   star: '⭐',
+  toothbrush: '🪥',
   tooth: '🦷',
   water: '💧',
   soap: '🧼',
   bath: '🛁',
+  shower: '🚿',
   toilet: '🚽',
   clothes: '👕',
   shoes: '👟',
@@ -45,15 +46,18 @@ export const HABIT_ICONS = {
   laundry: '🧺',
   broom: '🧹',
   recycling: '♻️',
+  money: '💰',
   dog: '🐶',
   cat: '🐱',
   fish: '🐠',
   flower: '🌻',
   heart: '💛',
+  hug: '🤗',
   handshake: '🤝',
   talk: '💬',
   phone: '📞',
   noScreens: '📵',
+  alarm: '⏰',
   moon: '🌙',
   sleep: '😴',
 };

@@ -15,7 +15,7 @@ const AddHabit = ({ navigation }) => {
     <Screen title={t('addHabit.title')}>
       <SourceOption
         testID="add-habit-template"
-        icons={['tooth', 'water', 'books', 'toys']}
+        icons={['toothbrush', 'water', 'books', 'toys']}
         title={t('addHabit.template')}
         detail={t('addHabit.templateDetail', { total: templates.length })}
         onPress={() =>
