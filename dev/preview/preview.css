@@ -160,3 +160,8 @@ html.framed {
   background: light-dark(#2f6f3f, #4caf66);
   color: light-dark(#fff, #0f172a);
 }
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

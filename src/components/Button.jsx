@@ -5,7 +5,10 @@ import Icon from './Icon';
 
 const VARIANTS = {
   primary: { background: 'bg-accent', tone: 'onAccent' },
-  tinted: { background: 'bg-accent-tint', tone: 'accent' },
+  tinted: {
+    background: 'border border-accent-edge bg-accent-tint',
+    tone: 'accent',
+  },
   ghost: { background: '', tone: 'accent' },
   danger: { background: 'bg-danger-tint', tone: 'danger' },
 };

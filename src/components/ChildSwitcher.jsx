@@ -6,7 +6,7 @@ import Avatar from './Avatar';
 // How much of the previous chip stays visible beside the selected one.
 const SCROLL_MARGIN = 80;
 
-const ChildSwitcher = ({ profiles, selectedId, onSelect }) => {
+const ChildSwitcher = ({ profiles, selectedId, hasNames = true, onSelect }) => {
   const scrollRef = useRef(null);
 
   const scrollToChip = ({ nativeEvent: { layout } }) =>
@@ -33,19 +33,22 @@ const ChildSwitcher = ({ profiles, selectedId, onSelect }) => {
             aria-selected={isSelected}
             onPress={() => onSelect(child.id)}
             onLayout={isSelected ? scrollToChip : undefined}
-            className={`min-h-12 flex-row items-center gap-2 rounded-full border-2 bg-card py-1 pl-1 pr-3 active:opacity-70 ${isSelected ? 'border-accent' : 'border-card'}`}
+            className={`min-h-12 flex-row items-center rounded-full border-2 bg-card p-1 active:opacity-70 ${isSelected ? 'border-accent' : 'border-divider'}`}
           >
             <Avatar
               color={child.avatarColor}
               animal={child.avatarAnimal}
               size={40}
             />
-            <AppText
-              variant="strong"
-              tone={isSelected ? 'primary' : 'secondary'}
-            >
-              {child.name}
-            </AppText>
+            {hasNames && (
+              <AppText
+                variant="strong"
+                className="px-2"
+                tone={isSelected ? 'primary' : 'secondary'}
+              >
+                {child.name}
+              </AppText>
+            )}
           </Pressable>
         );
       })}

@@ -4,6 +4,7 @@ import Icon from './Icon';
 const IconButton = ({
   icon,
   label,
+  size,
   tone = 'primary',
   className = 'bg-muted',
   disabled = false,
@@ -16,7 +17,7 @@ const IconButton = ({
     className={`h-12 w-12 items-center justify-center rounded-full active:opacity-70 ${className} ${disabled ? 'opacity-40' : ''}`}
     {...props}
   >
-    <Icon icon={icon} tone={tone} />
+    <Icon icon={icon} size={size} tone={tone} />
   </Pressable>
 );
 

@@ -22,11 +22,13 @@ const SkyDecoration = () => {
   return (
     <View aria-hidden className="absolute inset-0">
       {isDark && (
-        <View className="absolute inset-0 opacity-50">
+        // The top left stays clear for the Garden's title.
+        <View className="absolute inset-0 items-end opacity-80">
+          <Stars width="40%" height={88} preserveAspectRatio="xMaxYMin slice" />
           <Stars
             width="100%"
-            height="100%"
-            preserveAspectRatio="xMaxYMin meet"
+            height={120}
+            preserveAspectRatio="xMidYMax slice"
           />
         </View>
       )}

@@ -15,6 +15,7 @@ const DATE_STYLES = {
 };
 
 const REFERENCE_SUNDAY = '2023-01-01';
+const NO_BREAK_SPACE = '\u00A0';
 
 // Neither Hermes nor react-native-localize reports the first day of the week.
 const SUNDAY_FIRST_REGION =
@@ -55,7 +56,10 @@ export const createFormatters = (languageTag, is24Hour) => {
     formatTime: time =>
       is24Hour
         ? time.replace(/^0/, '')
-        : formatDate(REFERENCE_SUNDAY, 'time12Hour', time),
+        : formatDate(REFERENCE_SUNDAY, 'time12Hour', time).replace(
+            /\s/g,
+            NO_BREAK_SPACE,
+          ),
     formatNumber: value => numberFormat.format(value),
     formatPercent: percent => percentFormat.format(percent / 100),
   };

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { isInBloom } from '../../domain/growth';
 import { useCurrentDate } from '../../context/ClockProvider';
+import { isInBloom } from '../../domain/growth';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { getChildSelection } from '../../queries/children';
 import { getHabitsForDate, getPendingMilestone } from '../../queries/garden';

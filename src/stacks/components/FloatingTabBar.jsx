@@ -63,7 +63,7 @@ const FloatingTabBar = ({ state, navigation, insets }) => {
     >
       <View
         role="tablist"
-        className="mt-4 w-full max-w-md flex-row rounded-full bg-card px-1"
+        className="mt-4 w-full max-w-md flex-row rounded-full border border-divider bg-card px-1"
         style={sharedStyles.floatingShadow}
       >
         {TABS.slice(0, 2).map(renderTab)}

@@ -5,8 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createScheduleException } from '../../../commands/scheduleExceptions';
-import Button from '../../../components/Button';
-import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
 import { useConfirmation } from '../../../components/useConfirmation';
 import { useCurrentDate } from '../../../context/ClockProvider';
@@ -14,6 +12,7 @@ import { createSickDay } from '../../../domain/scheduleExceptions';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { hasExceptionOnDate } from '../../../queries/scheduleExceptions';
+import ActionButton from './ActionButton';
 
 const DashboardActions = ({ child, canReorder }) => {
   const { t } = useTranslation();
@@ -41,30 +40,22 @@ const DashboardActions = ({ child, canReorder }) => {
           text={t('daysOff.today', { name: child.name })}
         />
       )}
-      <View className="flex-row gap-2">
-        <View className="flex-1 flex-row flex-wrap gap-2">
-          {!hasException && (
-            <Button
-              variant="tinted"
-              isCompact
-              icon={faTemperatureHalf}
-              label={t('daysOff.sickToday')}
-              onPress={confirmSickDay}
-            />
-          )}
-          <Button
-            variant="tinted"
-            isCompact
-            icon={faMoon}
-            label={t('daysOff.title')}
-            onPress={() => navigation.navigate('ExceptionList')}
+      <View className="flex-row flex-wrap gap-2">
+        {!hasException && (
+          <ActionButton
+            icon={faTemperatureHalf}
+            label={t('daysOff.sickToday')}
+            onPress={confirmSickDay}
           />
-        </View>
+        )}
+        <ActionButton
+          icon={faMoon}
+          label={t('daysOff.title')}
+          onPress={() => navigation.navigate('ExceptionList')}
+        />
         {canReorder && (
-          <IconButton
+          <ActionButton
             icon={faArrowsUpDown}
-            tone="accent"
-            className="bg-accent-tint"
             label={t('order.title')}
             onPress={() => navigation.navigate('HabitOrder')}
           />

@@ -16,7 +16,7 @@ const PlanSummary = () => {
     return null;
   }
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center justify-between rounded-2xl bg-accent-tint py-1">
+    <View className="min-h-14 flex-row flex-wrap items-center justify-between rounded-2xl border border-accent-edge bg-accent-tint py-1">
       <AppText
         variant="caption"
         className="shrink grow basis-40 py-3.5 pl-4 pr-2"

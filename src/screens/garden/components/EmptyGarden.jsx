@@ -10,7 +10,7 @@ const EmptyGarden = ({ hasChild }) => {
   const { t } = useTranslation();
   return (
     <View className="items-center gap-3 px-6 pb-4">
-      <View aria-hidden className="flex-row items-end">
+      <View aria-hidden className="-mt-10 flex-row items-end">
         <WateringCan width={80} height={64} />
         <View className="-mx-10">
           <Plant species="apple" stage="seed" width={184} />

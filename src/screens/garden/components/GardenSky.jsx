@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import Horizon from '../../../components/Horizon';
 import SkyDecoration from '../../../components/SkyDecoration';
@@ -10,7 +11,6 @@ import { useLocale } from '../../../context/LocaleProvider';
 import { useServices } from '../../../context/ServicesContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import DayProgress from './DayProgress';
 
 const GardenSky = ({ name, dayStatuses, isBlooming }) => {

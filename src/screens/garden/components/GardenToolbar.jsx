@@ -1,20 +1,37 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { faMedal } from '@fortawesome/free-solid-svg-icons/faMedal';
+import { faAward } from '@fortawesome/free-solid-svg-icons/faAward';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { updateSettings } from '../../../commands/settings';
 import Avatar from '../../../components/Avatar';
 import ChildSwitcher from '../../../components/ChildSwitcher';
 import IconButton from '../../../components/IconButton';
 import { useCommand } from '../../../hooks/useCommand';
 
+// Approximate widths in points.
+const BUTTONS_WIDTH = 150;
+const CHIP_WIDTH = 76;
+const LETTER_WIDTH = 9;
+
 const GardenToolbar = ({ profiles, child, isBlooming }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runCommand = useCommand();
   const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+
+  // Names are left out before they would push a sibling's picture off screen.
+  const letterCount = profiles.map(({ name }) => name).join('').length;
+  const widthWithNames =
+    BUTTONS_WIDTH +
+    profiles.length * CHIP_WIDTH +
+    letterCount * LETTER_WIDTH * fontScale;
 
   return (
     <View
@@ -31,6 +48,7 @@ const GardenToolbar = ({ profiles, child, isBlooming }) => {
             <ChildSwitcher
               profiles={profiles}
               selectedId={child.id}
+              hasNames={widthWithNames <= width}
               onSelect={gardenChildId =>
                 runCommand(updateSettings, { gardenChildId })
               }
@@ -48,8 +66,9 @@ const GardenToolbar = ({ profiles, child, isBlooming }) => {
         </View>
         {child && (
           <IconButton
-            icon={faMedal}
+            icon={faAward}
             tone="flame"
+            size={26}
             className="bg-card"
             label={t('badges.title')}
             onPress={() =>

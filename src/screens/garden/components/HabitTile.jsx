@@ -17,6 +17,8 @@ import PlantLabel from './PlantLabel';
 import WateringEffect from './WateringEffect';
 
 const MAX_PLANT_WIDTH = 176;
+// Leaves room for the icon that overhangs the pot.
+const PLANT_MARGIN = 38;
 const MIN_BULK_ADD_TARGET = 10;
 
 /** Takes a habit of `getHabitsForDate` as primitive props, so that `memo` holds. */
@@ -31,7 +33,7 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
     habit,
     motion.bounceFrom,
   );
-  const plantWidth = Math.min(MAX_PLANT_WIDTH, Math.round(width * 0.8));
+  const plantWidth = Math.min(MAX_PLANT_WIDTH, width - PLANT_MARGIN);
   const isCounting = habit.kind === 'count' && habit.isEditable;
 
   // A yes/no habit has no long-press, so that a slow tap completes it too.
@@ -66,7 +68,7 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
               width={plantWidth}
               foliageStyle={motion.foliageStyle}
             />
-            <View className="absolute -right-3 bottom-2">
+            <View className="absolute bottom-2 left-[68%]">
               <IconRing {...habit} />
             </View>
             {effects.wateringKey > 0 && (
@@ -78,10 +80,10 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
       </Pressable>
       {isCounting && habit.target >= MIN_BULK_ADD_TARGET && (
         <View
-          className="absolute -ml-2 -mt-[60px]"
+          className="absolute -ml-12 -mt-[60px]"
           style={{
             top: plantWidth * PLANT_HEIGHT_RATIO,
-            left: (width - plantWidth) / 2,
+            left: width / 2 - plantWidth * 0.2,
           }}
         >
           <BulkAddButton title={habit.title} onAdd={addCount} />

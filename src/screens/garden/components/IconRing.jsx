@@ -29,7 +29,11 @@ const IconRing = ({ icon, kind, count, target, dayStatus }) => {
     >
       {kind === 'count' && !isResting && (
         <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-          <Circle {...CIRCLE_PROPS} stroke={colors.waterTint} />
+          <Circle
+            {...CIRCLE_PROPS}
+            stroke={colors.water}
+            strokeOpacity={0.22}
+          />
           {count > 0 && (
             <Circle
               {...CIRCLE_PROPS}

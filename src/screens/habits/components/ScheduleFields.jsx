@@ -33,6 +33,8 @@ const ScheduleFields = () => {
             label: formatWeekday(value, 'weekdayShort'),
             'aria-label': formatWeekday(value, 'weekday'),
             testID: `schedule-day-${value}`,
+            // Equal widths wrap the week as four and three.
+            className: 'min-w-[22%] px-2',
           }))}
         />
       )}

@@ -3,6 +3,7 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import Cloud from '../../../../assets/scene/cloud.svg';
 import Horizon from '../../../components/Horizon';
 import Plant from '../../../components/Plant';
 import SkyDecoration from '../../../components/SkyDecoration';
@@ -11,14 +12,14 @@ import { useServices } from '../../../context/ServicesContext';
 
 const WelcomeScene = () => {
   const { Gradient } = useServices();
-  const { colors } = useAppearance();
+  const { colors, isDark } = useAppearance();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const treeWidth = Math.min(frame.width * 0.58, frame.height * 0.28);
   const sideWidth = treeWidth * 0.7;
 
   return (
-    <View aria-hidden className="min-h-80 grow justify-end overflow-hidden">
+    <View aria-hidden className="min-h-72 grow justify-end overflow-hidden">
       <Gradient
         colors={[colors.sky, colors.skyEnd]}
         style={StyleSheet.absoluteFill}
@@ -28,6 +29,11 @@ const WelcomeScene = () => {
         style={{ top: insets.top }}
       >
         <SkyDecoration />
+        <View
+          className={`absolute left-6 top-24 ${isDark ? 'opacity-20' : ''}`}
+        >
+          <Cloud width={120} height={56} />
+        </View>
       </View>
       <Horizon />
       <View className="h-28 bg-meadow" />
