@@ -29,7 +29,7 @@ const RecentDays = ({ days }) => {
       accessible
       role="img"
       aria-label={accessibilityLabel}
-      className="min-w-[154px] grow flex-row py-2"
+      className="ml-4 w-[53%] flex-row py-2"
     >
       {marks.map(({ date, mark }) => (
         <View key={date} className="max-w-7 grow items-center gap-0.5">

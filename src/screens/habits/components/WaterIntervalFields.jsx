@@ -21,6 +21,7 @@ const WaterIntervalFields = ({ interval, reminderTime, error, onChange }) => {
           {INTERVAL_HOURS.map(everyHours => (
             <Chip
               key={everyHours}
+              className="min-w-[22%] px-2"
               label={t('editor.hoursShort', { hours: everyHours })}
               aria-label={t('editor.hours', { count: everyHours })}
               isSelected={everyHours === interval.everyHours}

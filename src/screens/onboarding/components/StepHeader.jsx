@@ -26,7 +26,9 @@ const StepHeader = ({ step, hasBackButton = true }) => {
   return hasBackButton ? (
     <ScreenHeader>{progressBar}</ScreenHeader>
   ) : (
-    <View className="h-16 flex-row items-center px-4">{progressBar}</View>
+    <View className="h-16 w-full max-w-content flex-row items-center self-center px-4">
+      {progressBar}
+    </View>
   );
 };
 

@@ -29,9 +29,7 @@ const WelcomeScene = () => {
         style={{ top: insets.top }}
       >
         <SkyDecoration />
-        <View
-          className={`absolute left-6 top-24 ${isDark ? 'opacity-20' : ''}`}
-        >
+        <View className={`absolute left-5 top-4 ${isDark ? 'opacity-20' : ''}`}>
           <Cloud width={120} height={56} />
         </View>
       </View>
