@@ -93,7 +93,8 @@ function* generateReminders(habits, now, timeZone) {
   }
 
   // 4. The rest.
-  for (const date of horizonDates) {
+  const allDueDates = new Set(schedules.flatMap(({ dueDates }) => dueDates));
+  for (const date of [...allDueDates].sort()) {
     yield* listUpcoming(schedules, [date]);
   }
 }

@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import { createPressEmitter } from './reminderPresses';
 
 const CHANNEL_ID = 'reminders';
+const MAX_POLL_COUNT = 500;
 const GRANTED_STATUSES = [
   AuthorizationStatus.AUTHORIZED,
   AuthorizationStatus.PROVISIONAL,
@@ -81,14 +82,36 @@ const schedule = async (habitId, fireDates, body) => {
   return { ok: true };
 };
 
-const cancelForHabit = async habitId => {
+const listPendingIds = async idPrefix => {
   const pendingIds = await notifee.getTriggerNotificationIds();
-  await notifee.cancelTriggerNotifications(
-    pendingIds.filter(id => id.startsWith(getIdPrefix(habitId))),
+  return pendingIds.filter(id => id.startsWith(idPrefix));
+};
+
+// On Android, Notifee resolves a cancellation before it deletes the stored
+// notifications. That late delete would silence one scheduled under the same id.
+// No timer separates the polls, because timers stop in the background.
+const waitForDeletion = async idPrefix => {
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    if ((await listPendingIds(idPrefix)).length === 0) {
+      return;
+    }
+  }
+  throw new Error(
+    `ids with prefix "${idPrefix}" are pending after ${MAX_POLL_COUNT} polls`,
   );
 };
 
-const cancelAll = () => notifee.cancelAllNotifications();
+const cancelByIdPrefix = async idPrefix => {
+  await notifee.cancelTriggerNotifications(await listPendingIds(idPrefix));
+  await waitForDeletion(idPrefix);
+};
+
+const cancelForHabit = habitId => cancelByIdPrefix(getIdPrefix(habitId));
+
+const cancelAll = async () => {
+  await cancelByIdPrefix('');
+  await notifee.cancelDisplayedNotifications();
+};
 
 export const createReminders = () => ({
   requestPermission,

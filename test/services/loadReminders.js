@@ -12,7 +12,7 @@ const createNativeModule = pending => {
     isChannelBlocked: jest.fn().mockResolvedValue(false),
     createChannel: jest.fn().mockResolvedValue(),
     getInitialNotification: jest.fn().mockResolvedValue(null),
-    cancelAllNotifications: jest.fn().mockResolvedValue(),
+    cancelDisplayedNotifications: jest.fn().mockResolvedValue(),
     createTriggerNotification: async (notification, trigger) => {
       pending.set(notification.id, { notification, trigger });
     },

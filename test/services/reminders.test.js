@@ -101,12 +101,68 @@ describe.each(['android', 'ios'])('on %s', platform => {
     ]);
   });
 
-  test('cancelAll removes pending and delivered notifications', async () => {
+  test('cancelAll removes the pending notifications of every habit', async () => {
+    const { reminders, getPending } = loadReminders(platform);
+    await reminders.schedule('habit-1', [FIRST_DATE], 'Body');
+    await reminders.schedule('habit-2', [FIRST_DATE], 'Body');
+
+    await reminders.cancelAll();
+
+    expect(getPending()).toEqual([]);
+  });
+
+  test('cancelAll removes delivered notifications', async () => {
     const { reminders, nativeModule } = loadReminders(platform);
 
     await reminders.cancelAll();
 
-    expect(nativeModule.cancelAllNotifications).toHaveBeenCalledTimes(1);
+    expect(nativeModule.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe.each(['cancelForHabit', 'cancelAll'])('%s on android', methodName => {
+  /** The native cancellation resolves at once, and deletes after `pollCount` polls. */
+  const loadWithLateDelete = pollCount => {
+    const loaded = loadReminders('android');
+    const { nativeModule } = loaded;
+    const { cancelAllNotificationsWithIds, getTriggerNotificationIds } =
+      nativeModule;
+    let cancelledIds = [];
+    let remainingPollCount = Infinity;
+    const runDelete = () =>
+      cancelAllNotificationsWithIds(cancelledIds.splice(0));
+    nativeModule.cancelAllNotificationsWithIds = async ids => {
+      cancelledIds = ids;
+      remainingPollCount = pollCount;
+    };
+    nativeModule.getTriggerNotificationIds = async () => {
+      remainingPollCount -= 1;
+      if (remainingPollCount < 0) {
+        await runDelete();
+      }
+      return getTriggerNotificationIds();
+    };
+    return { ...loaded, runDelete };
+  };
+
+  test('keeps a rescheduled notification when the delete is late', async () => {
+    const { reminders, getPending, runDelete } = loadWithLateDelete(3);
+    await reminders.schedule('habit-1', [FIRST_DATE], 'Old');
+
+    await reminders[methodName]('habit-1');
+    await reminders.schedule('habit-1', [FIRST_DATE], 'New');
+    await runDelete();
+
+    expect(getPending()).toMatchObject([{ notification: { body: 'New' } }]);
+  });
+
+  test('rejects when the delete never runs', async () => {
+    const { reminders } = loadWithLateDelete(Infinity);
+    await reminders.schedule('habit-1', [FIRST_DATE], 'Body');
+
+    await expect(reminders[methodName]('habit-1')).rejects.toThrow(
+      'pending after',
+    );
   });
 });
 
