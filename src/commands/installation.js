@@ -27,6 +27,14 @@ export const deleteAllData = async services => {
   await secureStorage.deletePinHash().catch(throwKeychainError);
   await biometrics.disable().catch(throwKeychainError);
   database.runTransaction(() => deleteAllRows(database));
-  purgeDeletedRows(database);
-  await reminders.cancelAll();
+
+  // The deletion is committed, so a later failure must not report it as unsaved.
+  try {
+    purgeDeletedRows(database);
+  } catch (error) {
+    console.warn('Purging the deleted rows failed', error);
+  }
+  await reminders
+    .cancelAll()
+    .catch(error => console.warn('Cancelling the reminders failed', error));
 };

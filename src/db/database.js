@@ -69,6 +69,7 @@ const initializeDatabase = (database, migrations) => {
 
   database.execute('PRAGMA journal_mode = WAL');
   database.execute('PRAGMA synchronous = FULL');
+  database.execute('PRAGMA secure_delete = ON');
   // Android gives SQLite no directory for the temporary files of VACUUM.
   database.execute('PRAGMA temp_store = MEMORY');
 

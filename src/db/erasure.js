@@ -14,6 +14,10 @@ export const deleteAllRows = database => {
 
 /** Removes deleted text from the database file and its write-ahead log. */
 export const purgeDeletedRows = database => {
-  database.execute('VACUUM');
-  database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  try {
+    database.execute('VACUUM');
+  } finally {
+    // Without the space for VACUUM, this still applies the zeros of secure_delete.
+    database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
 };
