@@ -45,8 +45,13 @@ const awaitEntitlement = (services, request) =>
     INTERACTIVE_TIMEOUT_MS,
   );
 
-export const fetchOffers = ({ billing }) =>
-  withTimeout(billing.getOffers(), STORE_TIMEOUT_MS);
+export const fetchOffers = async ({ billing }) => {
+  const offers = await withTimeout(billing.getOffers(), STORE_TIMEOUT_MS);
+  if (offers.length === 0) {
+    throw new AppError('storeUnreachable', 'getOffers returned no offers');
+  }
+  return offers;
+};
 
 /** Resolves true if the parent now has the paid tier. */
 export const purchaseOffer = (services, offerId) =>

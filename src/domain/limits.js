@@ -4,6 +4,8 @@ export const FREE_HABIT_LIMIT = 3;
 export const MAX_CHILDREN = 20;
 export const MAX_HABITS_PER_CHILD = 100;
 const OFFLINE_GRACE_MS = 7 * DAY_MS;
+// A store that retries a payment reports `isPro` with a past `expiresAt`.
+const LIVE_ANSWER_TTL_MS = DAY_MS;
 
 /**
  * `entitlement` is the store's last answer, or null. A lapse that the store
@@ -13,8 +15,12 @@ export const hasProAccess = (entitlement, now) => {
   if (!entitlement?.isPro) {
     return false;
   }
-  const graceStart = entitlement.expiresAt ?? entitlement.lastCheckedAt;
-  return now.getTime() <= Date.parse(graceStart) + OFFLINE_GRACE_MS;
+  const { expiresAt, lastCheckedAt } = entitlement;
+  const getElapsedMs = instant => now.getTime() - Date.parse(instant);
+  return (
+    getElapsedMs(lastCheckedAt) <= LIVE_ANSWER_TTL_MS ||
+    getElapsedMs(expiresAt ?? lastCheckedAt) <= OFFLINE_GRACE_MS
+  );
 };
 
 export const canActivateHabits = ({ isPro, activeHabitCount }, habitCount) =>

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { getErrorMessage } from '../localization/errorMessage';
+import { usePlan } from './usePlan';
 
 /**
  * `sendRequest(command, ...args)` runs a purchase or a restore, and resolves
@@ -14,6 +15,14 @@ export const useStoreRequest = () => {
   const showSnackbar = useSnackbar();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState(null);
+  const plan = usePlan();
+
+  // A request can still succeed after its timeout was reported.
+  useEffect(() => {
+    if (plan.isPro) {
+      setErrorMessage(null);
+    }
+  }, [plan.isPro]);
 
   const sendRequest = async (command, ...args) => {
     setIsPending(true);
