@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Pressable, ScrollView } from 'react-native';
+import { TAB_ROLE } from '../constants/accessibility';
 import AppText from './AppText';
 import Avatar from './Avatar';
 
@@ -28,7 +29,7 @@ const ChildSwitcher = ({ profiles, selectedId, hasNames = true, onSelect }) => {
         return (
           <Pressable
             key={child.id}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={child.name}
             aria-selected={isSelected}
             onPress={() => onSelect(child.id)}

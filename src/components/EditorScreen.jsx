@@ -12,16 +12,14 @@ import Button from './Button';
 import Screen from './Screen';
 import { useConfirmation } from './useConfirmation';
 
-const GO_BACK = CommonActions.goBack();
-
 /**
  * A form with a Save button that asks before it discards changes. `editor`
- * comes from `useEditor`. When it finishes, `exitAction` is dispatched.
+ * comes from `useEditor`. When it finishes, `createExitAction()` is dispatched.
  */
 const EditorScreen = ({
   title,
   editor,
-  exitAction = GO_BACK,
+  createExitAction = CommonActions.goBack,
   saveTestID,
   onSave,
   children,
@@ -46,9 +44,9 @@ const EditorScreen = ({
 
   useEffect(() => {
     if (isFinished) {
-      navigation.dispatch(exitAction);
+      navigation.dispatch(createExitAction());
     }
-  }, [isFinished, navigation, exitAction]);
+  }, [isFinished, navigation, createExitAction]);
 
   // An error can depend on several fields, so any change revalidates all.
   useEffect(() => {

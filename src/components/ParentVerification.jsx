@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { verifyBiometrics } from '../commands/biometrics';
 import { verifyPin } from '../commands/pin';
 import { useBiometricReadiness } from '../hooks/useBiometricReadiness';
+import { useBiometricSupport } from '../hooks/useBiometricSupport';
 import { useCommand } from '../hooks/useCommand';
 import { useLockoutSeconds } from '../hooks/useLockoutSeconds';
 import Button from './Button';
@@ -17,6 +18,8 @@ const ParentVerification = ({ title, onVerified }) => {
   const runCommand = useCommand();
   const lockoutSeconds = useLockoutSeconds();
   const biometrics = useBiometricReadiness();
+  const supportsBiometrics = useBiometricSupport();
+  const [isPrompting, setIsPrompting] = useState(false);
   const [isPinWrong, setIsPinWrong] = useState(false);
   const isLockedOut = lockoutSeconds > 0;
 
@@ -25,10 +28,12 @@ const ParentVerification = ({ title, onVerified }) => {
   }
 
   const promptBiometrics = async () => {
+    setIsPrompting(true);
     const { value: isVerified } = await runCommand(verifyBiometrics, {
       title: t('unlock.promptTitle'),
       cancel: t('unlock.usePin'),
     });
+    setIsPrompting(false);
     if (isVerified && navigation.isFocused()) {
       onVerified();
     }
@@ -62,12 +67,12 @@ const ParentVerification = ({ title, onVerified }) => {
         disabled={isLockedOut}
         onSubmit={submitPin}
       />
-      {biometrics.isEnabled && (
+      {biometrics.isEnabled && supportsBiometrics && (
         <Button
           variant="ghost"
           icon={faFingerprint}
           label={t('unlock.useBiometrics')}
-          disabled={isLockedOut || !biometrics.isReady}
+          disabled={isLockedOut || isPrompting || !biometrics.isReady}
           onPress={promptBiometrics}
         />
       )}

@@ -23,7 +23,10 @@ const PinPad = ({ title, message, error, disabled = false, onSubmit }) => {
   const [digits, setDigits] = useState('');
   const isDisabled = disabled || digits.length === PIN_LENGTH;
   const keyClasses = `w-20 items-center justify-center rounded-full active:opacity-50 ${isCompact ? 'h-14' : 'h-20'}`;
-  useAnnouncement(error ?? title);
+  // Typing hides the error, so that the same error shows anew when it recurs.
+  const visibleError = digits === '' ? error : undefined;
+  useAnnouncement(title);
+  useAnnouncement(visibleError);
 
   const appendDigit = async digit => {
     const pin = digits + digit;
@@ -58,10 +61,10 @@ const PinPad = ({ title, message, error, disabled = false, onSubmit }) => {
           {title}
         </AppText>
         <AppText
-          tone={error ? 'danger' : 'secondary'}
+          tone={visibleError ? 'danger' : 'secondary'}
           className="min-h-12 text-center"
         >
-          {error ?? message}
+          {visibleError ?? message}
         </AppText>
       </View>
       <View

@@ -11,7 +11,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayNarrow: { weekday: 'narrow' },
-  time12Hour: { hour: 'numeric', minute: '2-digit', hour12: true },
+  time12Hour: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
 };
 
 const REFERENCE_SUNDAY = '2023-01-01';

@@ -21,9 +21,11 @@ import StatusActions from './components/StatusActions';
 import TitleFields from './components/TitleFields';
 import { createDraftFromHabit, createNewDraft } from './habitDraft';
 
-const RETURN_TO_DASHBOARD = StackActions.popTo('ParentTabs', {
-  screen: 'Dashboard',
-});
+// React Navigation applies each params object only once.
+const createDashboardAction = () =>
+  StackActions.popTo('ParentTabs', {
+    screen: 'Dashboard',
+  });
 
 /** Edits the habit `params.habitId`, or creates one, from `params.template` if given. */
 const HabitEditor = ({ navigation, route }) => {
@@ -58,7 +60,7 @@ const HabitEditor = ({ navigation, route }) => {
     <EditorScreen
       title={t(habit ? 'editor.editTitle' : 'editor.newTitle')}
       editor={editor}
-      exitAction={RETURN_TO_DASHBOARD}
+      createExitAction={createDashboardAction}
       saveTestID="habit-save"
       onSave={saveHabit}
     >

@@ -7,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import { TAB_ROLE } from '../../constants/accessibility';
 import { sharedStyles } from '../../constants/styles';
+import { useAppearance } from '../../context/AppearanceProvider';
+import { useServices } from '../../context/ServicesContext';
 import { useAddHabit } from '../../hooks/useAddHabit';
 
 const TABS = [
@@ -20,7 +23,10 @@ const MIN_BOTTOM_MARGIN = 12;
 
 const FloatingTabBar = ({ state, navigation, insets }) => {
   const { t } = useTranslation();
+  const { Gradient } = useServices();
+  const { colors } = useAppearance();
   const openAddHabit = useAddHabit();
+  const transparentPage = `${colors.pageEnd}00`;
 
   const renderTab = ({ routeName, icon, labelKey }) => {
     const isSelected = state.routes[state.index].name === routeName;
@@ -28,7 +34,7 @@ const FloatingTabBar = ({ state, navigation, insets }) => {
     return (
       <Pressable
         key={routeName}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={t(labelKey)}
         aria-selected={isSelected}
         accessibilityShowsLargeContentViewer
@@ -55,12 +61,18 @@ const FloatingTabBar = ({ state, navigation, insets }) => {
 
   return (
     <View
-      className="absolute inset-x-0 items-center px-3"
+      className="absolute inset-x-0 bottom-0 items-center px-3"
       style={[
         sharedStyles.touchableChildren,
-        { bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
+        { paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) },
       ]}
     >
+      <View className="absolute inset-0" style={sharedStyles.untouchable}>
+        <Gradient
+          colors={[transparentPage, colors.pageEnd, colors.pageEnd]}
+          style={sharedStyles.fill}
+        />
+      </View>
       <View
         role="tablist"
         className="mt-4 w-full max-w-md flex-row rounded-full border border-divider bg-card px-1"
