@@ -22,7 +22,7 @@ const writeEntry = (services, { habitId, date, today }, getCount) => {
       endDate: date,
     });
     const day = getDaySummary(history, date, today);
-    if (!day?.isEditable) {
+    if (!day?.isScheduled) {
       return null;
     }
     const count = Math.max(0, Math.min(getCount(day), day.maxCount));

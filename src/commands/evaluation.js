@@ -1,8 +1,11 @@
 import { v4 as createId } from 'uuid';
-import { selectAllHabits, updateHabitRow } from '../db/habits';
+import { selectAllHabits, selectHabit, updateHabitRow } from '../db/habits';
 import { insertMilestoneRow } from '../db/milestones';
+import { listDates } from '../domain/dates';
+import { getDayStatus } from '../domain/dayStatus';
 import { GRADUATION_DAY, listNewMilestoneDays } from '../domain/growth';
 import { getHabitStatus } from '../domain/habits';
+import { getHistory } from '../queries/history';
 import { calculateProgress } from '../queries/progress';
 import { getToday } from '../queries/today';
 
@@ -33,6 +36,21 @@ export const evaluateHabit = ({ database, clock }, habit, today) => {
       graduatedAt: today,
       status: getHabitStatus({ isPaused, graduatedAt: today }),
     });
+  }
+};
+
+/**
+ * Evaluates `habit` after a change to its days from `startDate` on. A streak
+ * that the change restores earns its milestones even if a later miss ended it.
+ */
+export const evaluateHabitSince = (services, habit, startDate, today) => {
+  const { database } = services;
+  const history = getHistory(database, habit, { startDate, endDate: today });
+  const missedDates = listDates(startDate, today).filter(
+    date => getDayStatus(history, date, today) === 'missed',
+  );
+  for (const date of [...missedDates, today]) {
+    evaluateHabit(services, selectHabit(database, habit.id), date);
   }
 };
 

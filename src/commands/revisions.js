@@ -1,4 +1,4 @@
-import { updateUnfinishedEntryTarget } from '../db/entries';
+import { updateUnfinishedEntryTargets } from '../db/entries';
 import { deleteRevisionsAfter, replaceRevisionRow } from '../db/habitRevisions';
 import { findRevision } from '../domain/dayStatus';
 import { getRevisionFields } from '../domain/habits';
@@ -41,5 +41,5 @@ export const saveRevision = (database, previousHabit, habit, today) => {
       !fields.isPaused &&
       (previousHabit.status === 'paused' || hasResumedToday),
   });
-  updateUnfinishedEntryTarget(database, habit.id, today, habit.target);
+  updateUnfinishedEntryTargets(database, habit.id, today, habit.target);
 };

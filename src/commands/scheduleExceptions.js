@@ -14,12 +14,14 @@ import {
 } from '../domain/scheduleExceptions';
 import { assertValid, validateScheduleException } from '../domain/validation';
 import { getToday } from '../queries/today';
-import { evaluateHabit } from './evaluation';
+import { evaluateHabitSince } from './evaluation';
 
 const evaluateAffectedHabits = (services, exception, today) =>
   selectAllHabits(services.database)
     .filter(habit => appliesToChild(exception, habit.childId))
-    .forEach(habit => evaluateHabit(services, habit, today));
+    .forEach(habit =>
+      evaluateHabitSince(services, habit, exception.startDate, today),
+    );
 
 /** `draft.childId` is null for all children. Returns the new exception's id. */
 export const createScheduleException = (services, draft) => {

@@ -12,10 +12,15 @@ export const selectEntries = (database, habitIds, { startDate, endDate }) =>
     [...habitIds, startDate, endDate],
   );
 
-export const updateUnfinishedEntryTarget = (database, habitId, date, target) =>
+export const updateUnfinishedEntryTargets = (
+  database,
+  habitId,
+  startDate,
+  target,
+) =>
   database.execute(
-    'UPDATE entries SET target = ? WHERE habitId = ? AND date = ? AND NOT done',
-    [target, habitId, date],
+    'UPDATE entries SET target = ? WHERE habitId = ? AND date >= ? AND NOT done',
+    [target, habitId, startDate],
   );
 
 export const countDoneEntries = (database, habitId, endDate) =>

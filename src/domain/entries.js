@@ -29,7 +29,7 @@ export const getDaySummary = (history, date, today) => {
   return {
     date,
     status: getDayStatus(history, date, today),
-    isEditable: isScheduled(history, date),
+    isScheduled: isScheduled(history, date),
     exceptionReason: findException(history, date)?.reason ?? null,
     kind: revision.kind,
     unit: revision.unit,

@@ -32,8 +32,9 @@ export const getMilestoneProgress = streak => {
 export const listNewMilestoneDays = (streak, previousBestStreak) =>
   MILESTONE_DAYS.filter(day => previousBestStreak < day && day <= streak);
 
+/** `dayStatuses` are those of the habits scheduled today. */
 export const isInBloom = dayStatuses =>
-  dayStatuses.includes('done') && !dayStatuses.includes('pending');
+  dayStatuses.length > 0 && dayStatuses.every(status => status === 'done');
 
 /** Returns the first species that occurs least often in `plantedSpecies`. */
 export const getDefaultSpecies = plantedSpecies => {

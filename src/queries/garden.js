@@ -4,36 +4,38 @@ import { getDaySummary } from '../domain/entries';
 import { getHistories } from './history';
 import { getProgress } from './progress';
 
+const toGardenHabit = (database, habit, day, today) => {
+  const dayStatus = day?.status ?? 'unscheduled';
+  const { kind, target } = day ?? habit;
+  const progress = getProgress(database, habit, today);
+  return {
+    id: habit.id,
+    title: habit.title,
+    icon: habit.icon,
+    species: habit.species,
+    routine: habit.routine,
+    kind,
+    target,
+    count: day?.count ?? 0,
+    dayStatus,
+    isScheduled: day?.isScheduled ?? false,
+    currentStreak: progress.currentStreak,
+    stage: progress.stage,
+    isDrooping: progress.isDrooping && dayStatus === 'pending',
+  };
+};
+
 /** Returns a child's unpaused habits on `today`. Every field is a primitive. */
 export const getHabitsForDate = (database, childId, today) => {
-  const habits = selectChildHabits(database, childId).filter(
-    habit => habit.status !== 'paused',
-  );
+  const habits = selectChildHabits(database, childId);
   const range = { startDate: today, endDate: today };
   const histories = getHistories(database, habits, range);
 
-  return habits.map(habit => {
+  return habits.flatMap(habit => {
     const day = getDaySummary(histories.get(habit.id), today, today);
-    const dayStatus = day?.status ?? 'unscheduled';
-    const { kind, target, unit } = day ?? habit;
-    const progress = getProgress(database, habit, today);
-    return {
-      id: habit.id,
-      title: habit.title,
-      icon: habit.icon,
-      species: habit.species,
-      routine: habit.routine,
-      kind,
-      target,
-      unit,
-      count: day?.count ?? 0,
-      dayStatus,
-      isEditable: day?.isEditable ?? false,
-      exceptionReason: day?.exceptionReason ?? null,
-      currentStreak: progress.currentStreak,
-      stage: progress.stage,
-      isDrooping: progress.isDrooping && dayStatus === 'pending',
-    };
+    // After the date moves backward, a pause may not be in force yet.
+    const isHidden = habit.status === 'paused' && !day?.isScheduled;
+    return isHidden ? [] : toGardenHabit(database, habit, day, today);
   });
 };
 

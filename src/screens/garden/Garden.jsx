@@ -15,7 +15,9 @@ const Garden = () => {
   const childId = child?.id ?? null;
   const habits = useLiveQuery(getHabitsForDate, childId, today);
   const milestone = useLiveQuery(getPendingMilestone, childId);
-  const dayStatuses = habits.map(habit => habit.dayStatus);
+  const dayStatuses = habits
+    .filter(habit => habit.isScheduled)
+    .map(habit => habit.dayStatus);
   const isBlooming = isInBloom(dayStatuses);
 
   return (

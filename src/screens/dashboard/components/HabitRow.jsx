@@ -9,6 +9,7 @@ import Card from '../../../components/Card';
 import EmojiSquare from '../../../components/EmojiSquare';
 import Icon from '../../../components/Icon';
 import Tag from '../../../components/Tag';
+import { useLargeText } from '../../../hooks/useLargeText';
 import FixYesterdayDialog from './FixYesterdayDialog';
 import RecentDays from './RecentDays';
 
@@ -21,6 +22,7 @@ const STATUS_TONES = {
 const HabitRow = ({ habit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useLargeText();
   const [dayToFix, setDayToFix] = useState(null);
   const yesterday = habit.days.at(-2);
   const stageName = t(`stages.${habit.stage}`);
@@ -69,16 +71,18 @@ const HabitRow = ({ habit }) => {
           </View>
         </View>
       </Pressable>
-      <View className="flex-row flex-wrap items-center justify-end pl-4">
+      <View className="flex-row flex-wrap items-center">
         <RecentDays days={habit.days} />
-        {yesterday?.isEditable && (
-          <Button
-            variant="ghost"
-            isCompact
-            label={t('fix.title')}
-            accessibilityHint={habit.title}
-            onPress={() => setDayToFix(yesterday)}
-          />
+        {yesterday?.isScheduled && (
+          <View className={`items-end ${isLargeText ? '' : 'flex-1'}`}>
+            <Button
+              variant="ghost"
+              isCompact
+              label={t('fix.title')}
+              accessibilityHint={habit.title}
+              onPress={() => setDayToFix(yesterday)}
+            />
+          </View>
         )}
       </View>
       {dayToFix && (

@@ -13,7 +13,7 @@ const styles = StyleSheet.create({ fill: { transformOrigin: 'left' } });
 const DayProgress = ({ dayStatuses, isBlooming }) => {
   const { t } = useTranslation();
   const done = dayStatuses.filter(status => status === 'done').length;
-  const total = dayStatuses.filter(status => status !== 'unscheduled').length;
+  const total = dayStatuses.length;
   const fraction = total === 0 ? 0 : done / total;
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: withTiming(fraction) }],
@@ -44,7 +44,7 @@ const DayProgress = ({ dayStatuses, isBlooming }) => {
         variant="label"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
-        className="shrink"
+        className={isBlooming ? 'shrink' : 'shrink-0'}
       >
         {isBlooming
           ? t('garden.bloomShort')

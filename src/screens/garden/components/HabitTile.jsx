@@ -34,7 +34,7 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
     motion.bounceFrom,
   );
   const plantWidth = Math.min(MAX_PLANT_WIDTH, width - PLANT_MARGIN);
-  const isCounting = habit.kind === 'count' && habit.isEditable;
+  const isCounting = habit.kind === 'count' && habit.isScheduled;
 
   // A yes/no habit has no long-press, so that a slow tap completes it too.
   const counterProps = isCounting && {
@@ -53,7 +53,7 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
         testID="habit-tile"
         role="button"
         aria-label={getAccessibilityLabel(t, habit)}
-        aria-disabled={!habit.isEditable}
+        aria-disabled={!habit.isScheduled}
         onPressIn={motion.startPress}
         onPressOut={motion.endPress}
         onPress={handlePress}
