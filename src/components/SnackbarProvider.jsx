@@ -40,7 +40,7 @@ const SnackbarProvider = ({ children }) => {
         >
           <View
             role="alert"
-            className="w-full max-w-md rounded-2xl"
+            className={`w-full max-w-md rounded-[17px] border ${message.isError ? 'border-danger' : 'border-accent'}`}
             style={sharedStyles.floatingShadow}
           >
             <Notice

@@ -59,7 +59,7 @@ describe('listGridRows', () => {
   test('has no heading when no habit has a routine', () => {
     const rows = listGridRows(createHabits(3), 2);
 
-    expect(rows.map(row => row.routine)).toEqual([null, null]);
+    expect(rows.map(row => row.headings)).toEqual([[], []]);
   });
 
   describe('with two routines', () => {
@@ -74,10 +74,28 @@ describe('listGridRows', () => {
     });
 
     test('sets a heading on the first row of each routine', () => {
-      expect(rows.map(row => row.routine)).toEqual([
-        'morning',
-        null,
-        'evening',
+      expect(rows.map(row => row.headings)).toEqual([
+        [{ routine: 'morning', columnSpan: 2 }],
+        [],
+        [{ routine: 'evening', columnSpan: 1 }],
+      ]);
+    });
+
+    test('joins routines that fit in one row of a tablet', () => {
+      expect(listGridRows(habits, 4)).toMatchObject([
+        {
+          habits,
+          headings: [
+            { routine: 'morning', columnSpan: 3 },
+            { routine: 'evening', columnSpan: 1 },
+          ],
+        },
+      ]);
+    });
+
+    test('starts a new row for a routine that does not fit', () => {
+      expect(listGridRows(habits, 3).map(row => row.habits.length)).toEqual([
+        3, 1,
       ]);
     });
 

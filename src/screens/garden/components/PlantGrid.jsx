@@ -35,7 +35,7 @@ const PlantGrid = ({ habits, hasChild, isBlooming, header }) => {
       renderItem={({ item: row, index }) => (
         <PlantRow
           habits={row.habits}
-          routine={row.routine}
+          headings={row.headings}
           index={index}
           tileWidth={tileWidth}
           isBlooming={isBlooming}
