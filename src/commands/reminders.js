@@ -5,8 +5,7 @@ import { resolveLocale } from '../localization/languages';
 import { getReminderPlan } from '../queries/reminders';
 
 /** Returns a Map from habit id to the `{ fireDates, body }` to schedule. */
-const getRequests = ({ database, clock, locale }) => {
-  const plan = getReminderPlan(database, clock.getNow(), clock.getTimeZone());
+const getRequests = ({ database, locale }, plan) => {
   const children = selectChildren(database);
   const { language } = resolveLocale(
     selectSettings(database)?.language,
@@ -37,7 +36,7 @@ const logFailure = error =>
  * Calls run one at a time and never reject; the next call retries a failure.
  */
 export const createReminderSync = services => {
-  const { reminders } = services;
+  const { database, clock, reminders } = services;
   // Habit id to its request as JSON, or to null while its state is unknown.
   const appliedRequests = new Map();
   let hasCancelledAll = false;
@@ -63,7 +62,10 @@ export const createReminderSync = services => {
 
   const applyPlan = async () => {
     const isGranted = (await reminders.getPermissionStatus()) === 'granted';
-    const requests = isGranted ? getRequests(services) : new Map();
+    const plan = isGranted
+      ? getReminderPlan(database, clock.getNow(), clock.getTimeZone())
+      : [];
+    const requests = getRequests(services, plan);
     if (!hasCancelledAll) {
       await reminders.cancelAll();
       hasCancelledAll = true;
@@ -79,6 +81,9 @@ export const createReminderSync = services => {
         await scheduleHabit(habitId, request).catch(logFailure);
       }
     }
+    await reminders.dismissDelivered(
+      plan.filter(({ isDueToday }) => isDueToday).map(({ habit }) => habit.id),
+    );
   };
 
   const syncReminders = () => {

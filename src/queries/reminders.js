@@ -1,5 +1,6 @@
 import { selectAllHabits } from '../db/habits';
 import { selectSettings } from '../db/settings';
+import { getDayStatus } from '../domain/dayStatus';
 import {
   getPlanningRange,
   hasReminder,
@@ -16,11 +17,11 @@ export const getHabitsWithReminders = database =>
       )
     : [];
 
-/** Returns `[{ habit, fireDates }]` for the reminders that should be pending. */
+/** Returns `[{ habit, fireDates, isDueToday }]` for the reminders to keep pending. */
 export const getReminderPlan = (database, now, timeZone) => {
   const habits = getHabitsWithReminders(database);
-  const range = getPlanningRange(toLocalDate(now, timeZone));
-  const histories = getHistories(database, habits, range);
+  const today = toLocalDate(now, timeZone);
+  const histories = getHistories(database, habits, getPlanningRange(today));
   const plan = planReminders(
     habits.map(habit => ({ ...habit, history: histories.get(habit.id) })),
     now,
@@ -28,5 +29,10 @@ export const getReminderPlan = (database, now, timeZone) => {
   );
   return habits
     .filter(habit => plan.has(habit.id))
-    .map(habit => ({ habit, fireDates: plan.get(habit.id) }));
+    .map(habit => ({
+      habit,
+      fireDates: plan.get(habit.id),
+      isDueToday:
+        getDayStatus(histories.get(habit.id), today, today) === 'pending',
+    }));
 };

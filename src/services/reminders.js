@@ -108,9 +108,16 @@ const cancelByIdPrefix = async idPrefix => {
 
 const cancelForHabit = habitId => cancelByIdPrefix(getIdPrefix(habitId));
 
-const cancelAll = async () => {
-  await cancelByIdPrefix('');
-  await notifee.cancelDisplayedNotifications();
+const cancelAll = () => cancelByIdPrefix('');
+
+const dismissDelivered = async keptHabitIds => {
+  const keptPrefixes = keptHabitIds.map(getIdPrefix);
+  const delivered = await notifee.getDisplayedNotifications();
+  await notifee.cancelDisplayedNotifications(
+    delivered
+      .map(({ id }) => id)
+      .filter(id => !keptPrefixes.some(prefix => id.startsWith(prefix))),
+  );
 };
 
 export const createReminders = () => ({
@@ -119,5 +126,6 @@ export const createReminders = () => ({
   schedule,
   cancelForHabit,
   cancelAll,
+  dismissDelivered,
   subscribeToPress: createPressEmitter().subscribeToPress,
 });

@@ -55,6 +55,36 @@ test.each(['schedule', 'cancelForHabit'])(
   },
 );
 
+describe('after both reminders were delivered', () => {
+  const listDeliveredHabitIds = () =>
+    reminders.getDelivered().map(({ habitId }) => habitId);
+
+  beforeEach(async () => {
+    await syncReminders();
+    services.clock.setLocalTime(`${TODAY}T19:30`);
+  });
+
+  test('a launch keeps them', async () => {
+    await createReminderSync(services)();
+
+    expect(listDeliveredHabitIds()).toEqual(habitIds);
+  });
+
+  test("a completion dismisses only that habit's", async () => {
+    toggleEntry(services, habitIds[0]);
+    await syncReminders();
+
+    expect(listDeliveredHabitIds()).toEqual([habitIds[1]]);
+  });
+
+  test('the run after deleteAllData dismisses both', async () => {
+    await deleteAllData(services);
+    await syncReminders();
+
+    expect(listDeliveredHabitIds()).toEqual([]);
+  });
+});
+
 describe('while a schedule call is unfinished', () => {
   let finishScheduleCall;
 

@@ -1,10 +1,12 @@
 /** In-memory notifications. Permission is granted until set otherwise. */
 export const createFakeReminders = ({ clock }) => {
   const pressListeners = new Set();
-  const undeliveredHabitIds = [];
+  const queuedHabitIds = [];
   let notifications = [];
   let permission = 'granted';
   let permissionRequestCount = 0;
+
+  const isDelivered = ({ fireDate }) => fireDate <= clock.getNow();
 
   return {
     async requestPermission() {
@@ -27,17 +29,26 @@ export const createFakeReminders = ({ clock }) => {
 
     async cancelForHabit(habitId) {
       notifications = notifications.filter(
-        notification => notification.habitId !== habitId,
+        notification =>
+          isDelivered(notification) || notification.habitId !== habitId,
       );
     },
 
     async cancelAll() {
-      notifications = [];
+      notifications = notifications.filter(isDelivered);
+    },
+
+    async dismissDelivered(keptHabitIds) {
+      notifications = notifications.filter(
+        notification =>
+          !isDelivered(notification) ||
+          keptHabitIds.includes(notification.habitId),
+      );
     },
 
     subscribeToPress(listener) {
       pressListeners.add(listener);
-      undeliveredHabitIds.splice(0).forEach(habitId => listener(habitId));
+      queuedHabitIds.splice(0).forEach(habitId => listener(habitId));
       return () => {
         pressListeners.delete(listener);
       };
@@ -49,17 +60,18 @@ export const createFakeReminders = ({ clock }) => {
 
     getPermissionRequestCount: () => permissionRequestCount,
 
+    getDelivered: () => notifications.filter(isDelivered),
+
     getPending() {
-      const now = clock.getNow();
       return notifications
-        .filter(({ fireDate }) => fireDate > now)
+        .filter(notification => !isDelivered(notification))
         .sort((first, second) => first.fireDate - second.fireDate);
     },
 
     // A press with no listener simulates the one that launches the app.
     pressReminder(habitId) {
       if (pressListeners.size === 0) {
-        undeliveredHabitIds.push(habitId);
+        queuedHabitIds.push(habitId);
       }
       pressListeners.forEach(listener => listener(habitId));
     },

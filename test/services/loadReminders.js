@@ -12,13 +12,14 @@ const createNativeModule = pending => {
     isChannelBlocked: jest.fn().mockResolvedValue(false),
     createChannel: jest.fn().mockResolvedValue(),
     getInitialNotification: jest.fn().mockResolvedValue(null),
-    cancelDisplayedNotifications: jest.fn().mockResolvedValue(),
+    getDisplayedNotifications: jest.fn().mockResolvedValue([]),
     createTriggerNotification: async (notification, trigger) => {
       pending.set(notification.id, { notification, trigger });
     },
     getTriggerNotificationIds: async () => [...pending.keys()],
     cancelAllNotificationsWithIds: cancelByIds, // Android
     cancelTriggerNotificationsWithIds: cancelByIds, // iOS
+    cancelDisplayedNotificationsWithIds: jest.fn(), // iOS
   };
 };
 

@@ -111,12 +111,22 @@ describe.each(['android', 'ios'])('on %s', platform => {
     expect(getPending()).toEqual([]);
   });
 
-  test('cancelAll removes delivered notifications', async () => {
+  test('dismissDelivered removes the notifications of the other habits', async () => {
     const { reminders, nativeModule } = loadReminders(platform);
+    nativeModule.getDisplayedNotifications.mockResolvedValue([
+      { id: 'habit-1:1' },
+      { id: 'habit-10:1' },
+    ]);
+    const cancelByIds = jest.spyOn(
+      nativeModule,
+      platform === 'ios'
+        ? 'cancelDisplayedNotificationsWithIds'
+        : 'cancelAllNotificationsWithIds',
+    );
 
-    await reminders.cancelAll();
+    await reminders.dismissDelivered(['habit-1']);
 
-    expect(nativeModule.cancelDisplayedNotifications).toHaveBeenCalledTimes(1);
+    expect(cancelByIds.mock.lastCall[0]).toEqual(['habit-10:1']);
   });
 });
 
