@@ -1,11 +1,14 @@
 // Each function takes day summaries from `getDaySummary`, which may be null.
 
-const isCounted = day => day !== null && day.status !== 'unscheduled';
+// A completion on a day off is left out too, or that day would always be 100%.
+const isCounted = day =>
+  day !== null && day.status !== 'unscheduled' && day.exceptionReason === null;
 
 /** `percent` is null when nothing was scheduled. */
 export const calculateCompletion = days => {
-  const scheduledCount = days.filter(isCounted).length;
-  const doneCount = days.filter(day => day?.status === 'done').length;
+  const countedDays = days.filter(isCounted);
+  const scheduledCount = countedDays.length;
+  const doneCount = countedDays.filter(day => day.status === 'done').length;
   const percent =
     scheduledCount === 0
       ? null

@@ -33,6 +33,21 @@ export const isFinished = ({ endDate, repeatWeeks, stopDate }, today) =>
   (stopDate !== null && stopDate <= today) ||
   (repeatWeeks === 0 && endDate < today);
 
+/** Returns the current or next repetition, or the first of a finished exception. */
+export const getUpcomingRange = (exception, today) => {
+  const { startDate, endDate, repeatWeeks } = exception;
+  if (endDate >= today || isFinished(exception, today)) {
+    return { startDate, endDate };
+  }
+  const periodDays = repeatWeeks * 7;
+  const dayCount =
+    Math.ceil(getDayDifference(today, endDate) / periodDays) * periodDays;
+  return {
+    startDate: shiftDate(startDate, dayCount),
+    endDate: shiftDate(endDate, dayCount),
+  };
+};
+
 export const canStopException = (exception, today) =>
   exception.startDate < today && !isFinished(exception, today);
 

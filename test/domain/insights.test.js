@@ -24,6 +24,12 @@ describe('calculateCompletion', () => {
     });
   });
 
+  test('leaves out a completion on a day off', () => {
+    const days = [createDay('done', 1, { exceptionReason: 'sick' })];
+
+    expect(calculateCompletion(days).percent).toBeNull();
+  });
+
   test('counts a pending day as scheduled', () => {
     const days = [createDay('done'), createDay('pending')];
 

@@ -3,6 +3,7 @@ import {
   canDeleteException,
   canStopException,
   coversDate,
+  getUpcomingRange,
   isStoppedOn,
 } from '../../src/domain/scheduleExceptions';
 import { validateScheduleException } from '../../src/domain/validation';
@@ -22,6 +23,22 @@ const listCoveredJanuaryDays = exception =>
   listDates('2027-01-01', '2027-01-31')
     .filter(date => coversDate(exception, date))
     .map(date => Number(date.slice(-2)));
+
+test.each([
+  [0, '2027-01-10', '2027-01-02', '2027-01-03'],
+  [2, '2027-01-01', '2027-01-02', '2027-01-03'],
+  [2, '2027-01-04', '2027-01-16', '2027-01-17'],
+  [2, '2027-01-17', '2027-01-16', '2027-01-17'],
+  [1, '2027-01-18', '2027-01-23', '2027-01-24'],
+])(
+  'getUpcomingRange with repeatWeeks %i on %s is %s to %s',
+  (repeatWeeks, today, startDate, endDate) => {
+    expect(getUpcomingRange(createException({ repeatWeeks }), today)).toEqual({
+      startDate,
+      endDate,
+    });
+  },
+);
 
 describe('coversDate', () => {
   test.each([

@@ -18,6 +18,7 @@ import { useManagedChild } from '../../../context/ManagedChildProvider';
 import {
   canDeleteException,
   canStopException,
+  getUpcomingRange,
 } from '../../../domain/scheduleExceptions';
 import { useCommand } from '../../../hooks/useCommand';
 
@@ -34,8 +35,8 @@ const ExceptionCard = ({ exception }) => {
   const { profiles } = useManagedChild();
   const runCommand = useCommand();
   const { requestConfirmation, confirmationDialog } = useConfirmation();
-  const { id, childId, reason, startDate, endDate, repeatWeeks, stopDate } =
-    exception;
+  const { id, childId, reason, repeatWeeks, stopDate } = exception;
+  const { startDate, endDate } = getUpcomingRange(exception, today);
 
   const name =
     profiles.find(child => child.id === childId)?.name ?? t('daysOff.everyone');
