@@ -40,4 +40,17 @@ describe('a preference', () => {
   test("takes the device's region for that language", () => {
     expect(resolveLocale('en', ['de-DE', 'en-GB']).languageTag).toBe('en-GB');
   });
+
+  test.each([
+    ['es', 'en-US', 'es-US'],
+    ['en', 'zh-Hant-TW', 'en-TW'],
+    ['de', 'fr', 'de'],
+  ])(
+    'of %s on a device in %s keeps the region: %s',
+    (preference, deviceTag, expectedTag) => {
+      expect(resolveLocale(preference, [deviceTag]).languageTag).toBe(
+        expectedTag,
+      );
+    },
+  );
 });
