@@ -10,6 +10,7 @@ import TemplateLibrary from '../screens/habits/TemplateLibrary';
 import MonthlyHistory from '../screens/insights/MonthlyHistory';
 import Paywall from '../screens/paywall/Paywall';
 import AppearanceChoice from '../screens/settings/AppearanceChoice';
+import BiometricSetup from '../screens/settings/BiometricSetup';
 import ChangePin from '../screens/settings/ChangePin';
 import LanguageChoice from '../screens/settings/LanguageChoice';
 import Privacy from '../screens/settings/Privacy';
@@ -30,6 +31,7 @@ const ParentStack = () => (
       <Stack.Screen name="ExceptionEditor" component={ExceptionEditor} />
       <Stack.Screen name="MonthlyHistory" component={MonthlyHistory} />
       <Stack.Screen name="ChildEditor" component={ChildEditor} />
+      <Stack.Screen name="BiometricSetup" component={BiometricSetup} />
       <Stack.Screen name="ChangePin" component={ChangePin} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCode} />
       <Stack.Screen name="AppearanceChoice" component={AppearanceChoice} />

@@ -8,6 +8,7 @@ import {
 } from '../support/actions';
 import { launchApp, relaunchApp } from '../support/app';
 import { repeatCount } from '../support/family';
+import { openTab } from '../support/parentActions';
 
 // Keeps the garden from blooming.
 const PENDING_HABIT = { title: 'Tidy' };
@@ -20,7 +21,7 @@ const expectFeedback = ({ sound, haptics }, expectedNames) => {
 
 const toggleSoundSetting = async () => {
   await openDashboard();
-  await pressElement(screen.getByLabelText('Settings'));
+  await openTab('Settings');
   await pressRole('switch', 'Sounds and vibration');
   await returnToGarden();
 };

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createScheduleException } from '../../src/commands/scheduleExceptions';
 import { createSickDay } from '../../src/domain/scheduleExceptions';
-import { openDashboard, pressButton, pressElement } from '../support/actions';
+import { openDashboard, pressButton } from '../support/actions';
 import { launchApp, renderApp } from '../support/app';
 import { createFamily, repeatCount, YESTERDAY } from '../support/family';
+import { openTab } from '../support/parentActions';
 
 const openInsights = async () => {
   await openDashboard();
-  await pressElement(screen.getByLabelText('Insights'));
+  await openTab('Insights');
 };
 
 const openHistory = async () => {

@@ -4,7 +4,6 @@ import {
   openDashboard,
   openHabitEditor,
   pressButton,
-  pressElement,
   pressRole,
   pressTestId,
 } from '../support/actions';
@@ -16,6 +15,7 @@ import {
   waitForReminderSync,
 } from '../support/app';
 import { createTestServices } from '../support/family';
+import { openTab } from '../support/parentActions';
 
 const createLocale = (languageTag, is24Hour = true) => ({
   getLanguageTags: jest.fn(() => [languageTag]),
@@ -25,7 +25,7 @@ const createLocale = (languageTag, is24Hour = true) => ({
 /** From the Garden, in English. */
 const chooseLanguage = async languageName => {
   await openDashboard();
-  await pressElement(screen.getByLabelText('Settings'));
+  await openTab('Settings');
   await pressButton(/^Language/);
   await pressRole('radio', languageName);
 };

@@ -8,7 +8,6 @@ import {
   getDashboardRow,
   openDashboard,
   pressButton,
-  pressElement,
   pressTestId,
   returnToGarden,
   typeText,
@@ -20,8 +19,9 @@ import {
   runInBackground,
 } from '../support/app';
 import { createFamily } from '../support/family';
+import { openTab } from '../support/parentActions';
+import { NEW_PIN } from '../support/parentData';
 
-const NEW_PIN = '5678';
 const WRONG_CODE = 'AAAA-AAAA-AAAA';
 
 const getDisplayedCode = () =>
@@ -34,8 +34,6 @@ const issueCodeFromDashboard = async () => {
   await pressButton('I have written it down');
   return code;
 };
-
-const openSettings = () => pressElement(screen.getByLabelText('Settings'));
 
 const openForgotPin = async () => {
   await pressTestId('parent-lock');
@@ -86,7 +84,7 @@ describe('from the Dashboard', () => {
   test('Settings issues a new code instead of showing the current one', async () => {
     const firstCode = await issueCodeFromDashboard();
 
-    await openSettings();
+    await openTab('Settings');
     await pressButton(/^Recovery code/);
     await confirmDialog();
     await enterPin();
@@ -125,6 +123,18 @@ describe('"Forgot PIN?" with a code', () => {
 
     expect(screen.getByText(/That code is not right/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue(WRONG_CODE)).toBeOnTheScreen();
+  });
+
+  test('does not submit a wrong code twice', async () => {
+    await submitCode(WRONG_CODE);
+
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('says what is left when the code is lost', async () => {
+    await pressButton('I do not have the code');
+
+    expect(screen.getByText(/erases every garden/)).toBeOnTheScreen();
   });
 
   test('reports an incomplete code', async () => {

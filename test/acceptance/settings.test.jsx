@@ -71,9 +71,19 @@ describe('the biometric switch', () => {
     expect(selectSettings(services.database).biometricEnabled).toBe(false);
   });
 
+  test('stays off after a wrong PIN', async () => {
+    await pressRole('switch', SWITCH_NAME);
+    await confirmDialog();
+
+    await enterWrongPin();
+
+    expect(selectSettings(services.database).biometricEnabled).toBe(false);
+  });
+
   test('turned on, unlocks without the PIN', async () => {
     await pressRole('switch', SWITCH_NAME);
     await confirmDialog();
+    await enterPin();
 
     await reopenUnlockScreen();
 
@@ -83,6 +93,7 @@ describe('the biometric switch', () => {
   test('turned off again, leaves only the PIN', async () => {
     await pressRole('switch', SWITCH_NAME);
     await confirmDialog();
+    await enterPin();
     await pressRole('switch', SWITCH_NAME);
 
     await reopenUnlockScreen();

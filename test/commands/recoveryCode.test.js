@@ -6,8 +6,8 @@ import {
 } from '../../src/commands/recoveryCode';
 import { selectSettings } from '../../src/db/settings';
 import { createFamily, PIN } from '../support/family';
+import { NEW_PIN } from '../support/parentData';
 
-const NEW_PIN = '5678';
 const WRONG_CODE = 'AAAA-AAAA-AAAA';
 
 let services;

@@ -12,10 +12,10 @@ import { launchApp, renderApp } from '../support/app';
 import { createTestServices, PIN } from '../support/family';
 import { openTab } from '../support/parentActions';
 import { readTables } from '../support/tableRows';
+import { NEW_PIN } from '../support/parentData';
 
 const MESSAGE = /secure storage did not respond/;
 const KEYCHAIN_ERROR = new Error('The keystore operation failed');
-const NEW_PIN = '9876';
 
 const enterPinTwice = async pin => {
   await enterPin(pin);

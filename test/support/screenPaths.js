@@ -7,11 +7,13 @@ import {
   openDashboard,
   pressButton,
   pressElement,
+  pressRole,
   returnToGarden,
   typeText,
 } from './actions';
 import { launchApp, renderApp } from './app';
 import { createTestServices, repeatCount } from './family';
+import { openTab } from './parentActions';
 
 const COUNT_HABIT = {
   title: 'Drink water',
@@ -45,10 +47,9 @@ const DASHBOARD = [launchPro, openDashboard];
 const FREE_DASHBOARD = [launchFree, openDashboard];
 const HABIT_EDITOR = [...DASHBOARD, /^Drink water/];
 
-const pressTab = name => pressElement(screen.getByLabelText(name));
-const INSIGHTS = [...DASHBOARD, () => pressTab('Insights')];
-const CHILD_LIST = [...DASHBOARD, () => pressTab('Children')];
-const SETTINGS = [...DASHBOARD, () => pressTab('Settings')];
+const INSIGHTS = [...DASHBOARD, () => openTab('Insights')];
+const CHILD_LIST = [...DASHBOARD, () => openTab('Children')];
+const SETTINGS = [...DASHBOARD, () => openTab('Settings')];
 const RECOVERY_CODE = [...SETTINGS, /^Recovery code/, enterPin];
 
 /** A step is a function to run, or the name of a button to press. */
@@ -82,13 +83,18 @@ const STEPS_BY_SCREEN = {
   'days off list': [...DASHBOARD, 'Sick today', confirmDialog, 'Days off'],
   'days off editor': [...DASHBOARD, 'Days off', 'Add days off'],
   Insights: INSIGHTS,
-  'locked Insights': [...FREE_DASHBOARD, () => pressTab('Insights')],
+  'locked Insights': [...FREE_DASHBOARD, () => openTab('Insights')],
   'monthly history': [...INSIGHTS, /Drink water/],
   Children: CHILD_LIST,
   'child editor': [...CHILD_LIST, /^Ada/],
   Settings: SETTINGS,
   Appearance: [...SETTINGS, /^Appearance/],
   Language: [...SETTINGS, /^Language/],
+  'biometric setup': [
+    ...SETTINGS,
+    () => pressRole('switch', 'Face or fingerprint unlock'),
+    confirmDialog,
+  ],
   'Change PIN': [...SETTINGS, 'Change PIN'],
   'recovery code': RECOVERY_CODE,
   Privacy: [...SETTINGS, /^Privacy/],

@@ -29,12 +29,12 @@ const Dashboard = () => {
           ) : (
             <DashboardActions child={child} canReorder={habits.length > 1} />
           )}
+          <RecoveryOffer />
         </>
       }
       items={habits}
       renderItem={habit => <HabitRow habit={habit} />}
     >
-      <RecoveryOffer />
       <PlanSummary />
     </TabScreen>
   );

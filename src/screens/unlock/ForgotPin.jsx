@@ -20,6 +20,7 @@ const ForgotPin = () => {
   const { hasRecoveryCode, biometricEnabled } = useLiveQuery(getSettings);
   const appState = useAppState();
   const [verifiedCode, setVerifiedCode] = useState(null);
+  const [isCodeLost, setIsCodeLost] = useState(false);
 
   // This screen is outside the lock, so it must not wait for the next user.
   if (appState === 'background' && verifiedCode !== null) {
@@ -38,8 +39,13 @@ const ForgotPin = () => {
       </Screen>
     );
   }
-  if (hasRecoveryCode) {
-    return <RecoveryCodeForm onVerified={setVerifiedCode} />;
+  if (hasRecoveryCode && !isCodeLost) {
+    return (
+      <RecoveryCodeForm
+        onVerified={setVerifiedCode}
+        onCodeLost={() => setIsCodeLost(true)}
+      />
+    );
   }
   return (
     <Screen title={t('recovery.forgotPin')}>

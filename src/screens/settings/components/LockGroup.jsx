@@ -3,10 +3,7 @@ import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  disableBiometrics,
-  enableBiometrics,
-} from '../../../commands/biometrics';
+import { disableBiometrics } from '../../../commands/biometrics';
 import ButtonRow from '../../../components/ButtonRow';
 import ListGroup from '../../../components/ListGroup';
 import ListRow from '../../../components/ListRow';
@@ -27,7 +24,7 @@ const LockGroup = ({ settings }) => {
       title: t('biometrics.offerTitle'),
       message: t('biometrics.offerMessage'),
       confirmLabel: t('biometrics.turnOn'),
-      onConfirm: () => runCommand(enableBiometrics),
+      onConfirm: () => navigation.navigate('BiometricSetup'),
     });
 
   const openRecoveryCode = () => navigation.navigate('RecoveryCode');

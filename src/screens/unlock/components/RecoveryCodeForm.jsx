@@ -11,11 +11,13 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useLockoutSeconds } from '../../../hooks/useLockoutSeconds';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 
-const RecoveryCodeForm = ({ onVerified }) => {
+const RecoveryCodeForm = ({ onVerified, onCodeLost }) => {
   const { t } = useTranslation();
   const runCommand = useCommand();
   const lockoutSeconds = useLockoutSeconds();
   const form = useValidatedForm({ code: '' }, validateRecoveryCode);
+  // Editing clears the error. Until then a second tap would use up an attempt.
+  const hasError = 'code' in form.formState.errors;
 
   const submitForm = form.handleSubmit(async ({ code }) => {
     const { ok, value: isVerified } = await runCommand(
@@ -39,7 +41,7 @@ const RecoveryCodeForm = ({ onVerified }) => {
               ? t('unlock.countdown', { count: lockoutSeconds })
               : t('common.continue')
           }
-          disabled={lockoutSeconds > 0}
+          disabled={lockoutSeconds > 0 || hasError}
           onPress={() => submitForm()}
         />
       }
@@ -57,6 +59,7 @@ const RecoveryCodeForm = ({ onVerified }) => {
           />
         </FormProvider>
       </Card>
+      <Button variant="ghost" label={t('recovery.lost')} onPress={onCodeLost} />
     </Screen>
   );
 };
