@@ -7,7 +7,11 @@ import {
   updateHabitRow,
 } from '../db/habits';
 import { AppError } from '../domain/errors';
-import { getHabitStatus, normalizeHabit } from '../domain/habits';
+import {
+  getHabitStatus,
+  needsRevision,
+  normalizeHabit,
+} from '../domain/habits';
 import {
   canActivateHabits,
   FREE_HABIT_LIMIT,
@@ -21,7 +25,7 @@ import {
 import { getPlan } from '../queries/plan';
 import { getToday } from '../queries/today';
 import { evaluateHabit } from './evaluation';
-import { saveFirstRevision, saveRevision } from './revisions';
+import { saveRevision } from './revisions';
 
 const assertWithinFreeLimit = ({ database, clock }, habitCount) => {
   const plan = getPlan(database, clock.getNow());
@@ -53,7 +57,7 @@ const insertHabit = ({ database, clock }, childId, draft) => {
     lastEvaluatedDate: today,
   };
   insertHabitRow(database, habit);
-  saveFirstRevision(database, habit, today);
+  saveRevision(database, habit, today);
   return habit.id;
 };
 
@@ -74,7 +78,9 @@ const changeHabit = (services, habitId, getChanges) => {
     const changes = getChanges(previousHabit);
     const habit = { ...previousHabit, ...changes };
     updateHabitRow(database, habitId, changes);
-    saveRevision(database, previousHabit, habit, today);
+    if (needsRevision(previousHabit, habit)) {
+      saveRevision(database, habit, today);
+    }
     evaluateHabit(services, habit, today);
   });
 };
@@ -104,6 +110,15 @@ export const resumeHabit = (services, habitId, draft) =>
       ...(draft && toHabitFields(draft)),
       status: getHabitStatus({ isPaused: false, graduatedAt }),
     };
+  });
+
+/** Moves a change that was saved while the clock was ahead to today. */
+export const applyHabitFromToday = (services, habitId) =>
+  services.database.runTransaction(() => {
+    const today = getToday(services.clock);
+    const habit = selectHabit(services.database, habitId);
+    saveRevision(services.database, habit, today);
+    evaluateHabit(services, habit, today);
   });
 
 export const deleteHabit = ({ database }, habitId) =>

@@ -13,6 +13,13 @@ export const deleteRevisionsAfter = (database, habitId, date) =>
     [habitId, date],
   );
 
+/** Returns null for a deleted habit. */
+export const selectLastRevisionDate = (database, habitId) =>
+  database.execute(
+    'SELECT max(effectiveDate) AS lastDate FROM habitRevisions WHERE habitId = ?',
+    [habitId],
+  )[0].lastDate;
+
 /** Selects each habit's revisions in the range, and its last one before it. */
 export const selectRevisions = (database, habitIds, { startDate, endDate }) =>
   table.select(

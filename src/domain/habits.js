@@ -48,6 +48,10 @@ export const getRevisionFields = ({
   isPaused: status === 'paused',
 });
 
+export const needsRevision = (previousHabit, habit) =>
+  JSON.stringify(getRevisionFields(previousHabit)) !==
+  JSON.stringify(getRevisionFields(habit));
+
 export const hasRoutines = habits =>
   habits.some(habit => habit.routine !== 'anytime');
 

@@ -1,5 +1,5 @@
 import { selectEntries } from '../db/entries';
-import { selectRevisions } from '../db/habitRevisions';
+import { selectLastRevisionDate, selectRevisions } from '../db/habitRevisions';
 import { selectExceptions } from '../db/scheduleExceptions';
 import { appliesToChild } from '../domain/scheduleExceptions';
 
@@ -31,3 +31,5 @@ export const getHistories = (database, habits, range) => {
 
 export const getHistory = (database, habit, range) =>
   getHistories(database, [habit], range).get(habit.id);
+
+export const getLastRevisionDate = selectLastRevisionDate;

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../src/domain/time';
 import {
   getDisplayedStreak,
   openDashboard,
+  openHabitEditor,
   pressButton,
   pressTile,
 } from '../support/actions';
@@ -122,4 +123,16 @@ describe('on 5 January, with streak 2 and an entry dated 10 January', () => {
   test('the later entry is kept', () => {
     expect(fixture.getEntries().at(-1).date).toBe('2027-01-10');
   });
+});
+
+test('"Start today" schedules a habit created while the clock was ahead', async () => {
+  fixture = await createHabitFixture({}, { localTime: '2028-01-08T09:00' });
+  fixture.setDate('2027-01-08');
+  await renderApp(fixture.services);
+  await openDashboard();
+  await openHabitEditor();
+
+  await pressButton('Start today');
+
+  expect(fixture.getPlant().dayStatus).toBe('pending');
 });

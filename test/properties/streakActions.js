@@ -86,13 +86,9 @@ const setPaused = ({ services, habitId, model }, isPaused) => {
   if (isPaused === model.getLatestRevision().isPaused) {
     return;
   }
-  if (isPaused) {
-    pauseHabit(services, habitId);
-    model.addRevision({ isPaused });
-  } else {
-    resumeHabit(services, habitId);
-    model.addRevision({ isPaused, resumeDay: model.today });
-  }
+  const command = isPaused ? pauseHabit : resumeHabit;
+  command(services, habitId);
+  model.addRevision({ isPaused });
 };
 
 const addException = (

@@ -82,10 +82,11 @@ export class StreakModel {
   }
 
   addRevision(changes) {
+    const current = this.getRevision(this.today);
     const revision = {
       ...this.getLatestRevision(),
       day: this.today,
-      resumeDay: this.getRevision(this.today)?.resumeDay,
+      resumeDay: current?.isPaused ? this.today : current?.resumeDay,
       ...changes,
     };
     this.revisions = this.revisions.filter(({ day }) => day < this.today);

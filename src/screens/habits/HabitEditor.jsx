@@ -13,6 +13,7 @@ import { useEditor } from '../../hooks/useEditor';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { usePlan } from '../../hooks/usePlan';
 import { getChildHabits } from '../../queries/children';
+import FutureRevisionNotice from './components/FutureRevisionNotice';
 import GoalFields from './components/GoalFields';
 import ReminderFields from './components/ReminderFields';
 import ScheduleFields from './components/ScheduleFields';
@@ -64,6 +65,7 @@ const HabitEditor = ({ navigation, route }) => {
       saveTestID="habit-save"
       onSave={saveHabit}
     >
+      {habit && <FutureRevisionNotice habitId={habit.id} />}
       <Card>
         <TitleFields />
         {!habit && profiles.length > 1 && (
