@@ -1,8 +1,9 @@
 import { Modal, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceProvider';
+import TouchGuard from './TouchGuard';
 
 /** A full-screen modal, open while mounted. `onClose` handles Android's back. */
-const ThemedModal = ({ onClose, children }) => {
+const ThemedModal = ({ guardDurationMs, onClose, children }) => {
   const { colorVariables } = useAppearance();
   return (
     <Modal
@@ -20,6 +21,7 @@ const ThemedModal = ({ onClose, children }) => {
         onAccessibilityEscape={onClose}
       >
         {children}
+        <TouchGuard durationMs={guardDurationMs} />
       </View>
     </Modal>
   );

@@ -3,10 +3,12 @@ import { faChildren } from '@fortawesome/free-solid-svg-icons/faChildren';
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import TouchGuard from '../../components/TouchGuard';
 import { TAB_ROLE } from '../../constants/accessibility';
 import { sharedStyles } from '../../constants/styles';
 import { useAppearance } from '../../context/AppearanceProvider';
@@ -26,6 +28,7 @@ const FloatingTabBar = ({ state, navigation, insets }) => {
   const { Gradient } = useServices();
   const { colors } = useAppearance();
   const openAddHabit = useAddHabit();
+  const isFocused = useIsFocused();
   const transparentPage = `${colors.pageEnd}00`;
 
   const renderTab = ({ routeName, icon, labelKey }) => {
@@ -92,6 +95,7 @@ const FloatingTabBar = ({ state, navigation, insets }) => {
       >
         <Icon icon={faPlus} size={22} tone="onAccent" />
       </Pressable>
+      {isFocused && <TouchGuard />}
     </View>
   );
 };

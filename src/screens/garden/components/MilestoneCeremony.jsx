@@ -7,6 +7,9 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import Graduation from './Graduation';
 import MilestoneOverlay from './MilestoneOverlay';
 
+// A child is often still tapping the plant when the ceremony opens.
+const GUARD_DURATION_MS = 1200;
+
 /** One modal for all pending milestones: iOS cannot present one as another closes. */
 const MilestoneCeremony = ({ milestone }) => {
   const runCommand = useCommand();
@@ -30,7 +33,7 @@ const MilestoneCeremony = ({ milestone }) => {
   }
   const Content = isGraduation ? Graduation : MilestoneOverlay;
   return (
-    <ThemedModal onClose={handleDismiss}>
+    <ThemedModal guardDurationMs={GUARD_DURATION_MS} onClose={handleDismiss}>
       <Content key={milestoneKey} {...milestone} onDismiss={handleDismiss} />
     </ThemedModal>
   );
