@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 /** Radio buttons for the form field `name`. An option is `{ value, label, picture }`. */
 const PictureGrid = ({ name, options, columnCount, onSelect }) => {
   const { field } = useController({ name });
-  const cellStyle = { width: `${100 / columnCount}%` };
+  // At 100, Yoga's rounding wraps the last cell on some screen densities.
+  const cellStyle = { width: `${99.9 / columnCount}%` };
 
   const selectValue = value => {
     field.onChange(value);

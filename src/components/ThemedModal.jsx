@@ -18,6 +18,7 @@ const ThemedModal = ({ guardDurationMs, onClose, children }) => {
       <View
         className="flex-1"
         style={colorVariables}
+        collapsable={false}
         onAccessibilityEscape={onClose}
       >
         {children}

@@ -60,7 +60,8 @@ const HabitTile = ({ width, idleOffset, ...habit }) => {
         {...counterProps}
       >
         <Animated.View style={motion.pressStyle}>
-          <View className="self-center">
+          {/* Without a width, Yoga resolves the offsets below against the tile. */}
+          <View className="self-center" style={{ width: plantWidth }}>
             <Plant
               species={habit.species}
               stage={habit.stage}
