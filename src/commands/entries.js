@@ -40,13 +40,12 @@ const writeEntry = (services, { habitId, date, today }, getCount) => {
       target,
       updatedAt: clock.getNow().toISOString(),
     });
-    evaluateHabit(services, habit, today);
-    return {
-      count,
-      previousCount: day.count,
-      isDone: count >= target,
-      wasDone: day.status === 'done',
-    };
+    const isDone = count >= target;
+    const wasDone = day.status === 'done';
+    if (isDone !== wasDone || habit.lastEvaluatedDate !== today) {
+      evaluateHabit(services, habit, today);
+    }
+    return { count, previousCount: day.count, isDone, wasDone };
   });
 };
 
