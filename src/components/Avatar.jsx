@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AVATAR_FILLS } from '../constants/colors';
 import { ANIMAL_IMAGES } from '../constants/images';
@@ -19,4 +20,4 @@ const Avatar = ({ color, animal, size }) => {
   );
 };
 
-export default Avatar;
+export default memo(Avatar);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import HillsDay from '../../assets/scene/hillsDay.svg';
@@ -22,4 +23,4 @@ const Horizon = () => {
   );
 };
 
-export default Horizon;
+export default memo(Horizon);
