@@ -50,7 +50,7 @@ export const seedChild = async (services, name) => {
   return getChildSelection(services.database).child.id;
 };
 
-export const seedSubscription = async services => {
+const seedSubscription = async services => {
   services.billing.setEntitlement({
     isPro: true,
     inTrial: false,

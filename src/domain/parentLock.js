@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time';
 
 export const PIN_LENGTH = 4;
-export const MAX_FAILED_ATTEMPTS = 5;
+const MAX_FAILED_ATTEMPTS = 5;
 export const LOCKOUT_DURATION_MS = MINUTE_MS;
 const RELOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 

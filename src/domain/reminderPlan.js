@@ -3,7 +3,7 @@ import { getDayStatus } from './dayStatus';
 import { MAX_EXCEPTION_DAYS } from './scheduleExceptions';
 import { HOUR_MS, toLocalDate, toTimestamp } from './time';
 
-export const MAX_PENDING_REMINDERS = 50;
+const MAX_PENDING_REMINDERS = 50;
 const NEAR_TERM_MS = 12 * HOUR_MS;
 const HORIZON_DAYS = 30;
 
