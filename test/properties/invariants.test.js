@@ -7,9 +7,9 @@ import { readTables } from '../support/tableRows';
 import { listViolatedInvariants } from './invariantsChecks';
 import { inputArbitrary, resolveInput } from './invariantsInput';
 import { FIRST_RUN_STEP, stepArbitrary, STEPS } from './invariantsSteps';
+import { SEED } from './seed';
 
 // To explore other walks: WALK_SEED=2 npm test -- invariants
-const SEED = Number(process.env.WALK_SEED ?? 1);
 
 jest.setTimeout(180_000);
 

@@ -6,8 +6,9 @@ import { getSettings } from '../../src/queries/settings';
 import { getToday } from '../../src/queries/today';
 import { formatLocalTime, getPendingHabitIds } from '../support/reminders';
 import { runScenario, scenarioArbitrary } from './reminderScenarios';
+import { SEED } from './seed';
 
-const PARAMETERS = { seed: 20270108, numRuns: 40 };
+const PARAMETERS = { seed: SEED, numRuns: 40 };
 
 const assertAfterAnyScenario = checkResult =>
   fc.assert(

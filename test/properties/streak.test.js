@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { createHabitFixture, DAILY, WEEKDAYS } from '../support/habitFixture';
 import { ACTIONS, getLocalDay } from './streakActions';
 import { StreakModel } from './streakModel';
+import { SEED } from './seed';
 
-const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
 const RUN_COUNT = 100;
 const MIN_RUNS_PER_OUTCOME = 5;
 

@@ -1,0 +1,1 @@
+export const SEED = Number(process.env.PROPERTY_SEED ?? 20270108);
