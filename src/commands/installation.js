@@ -1,6 +1,7 @@
 import { deleteAllRows, purgeDeletedRows } from '../db/erasure';
 import { insertSettingsRow, selectSettings } from '../db/settings';
 import { AppError } from '../domain/errors';
+import { assertValid, validateChild } from '../domain/validation';
 import { insertChild } from './children';
 import { throwKeychainError } from './keychain';
 import { hashPin } from './pin';
@@ -11,6 +12,7 @@ export const completeFirstRun = async (services, { child, pin }) => {
   if (selectSettings(database) !== null) {
     throw new AppError('invalidInput', 'settings.pinHash is already set');
   }
+  assertValid(validateChild(child));
   const pinHash = hashPin(pin);
   // On iOS, the keychain items of an earlier install outlive it.
   await biometrics.disable().catch(throwKeychainError);

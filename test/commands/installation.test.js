@@ -71,6 +71,16 @@ describe('completeFirstRun', () => {
     expect(await verifyPin(services, PIN)).toBe(true);
   });
 
+  test('writes no keychain item for an invalid child', async () => {
+    const child = createChildDraft(' ');
+
+    await expect(
+      completeFirstRun(services, { child, pin: PIN }),
+    ).rejects.toThrow('nameRequired');
+
+    expect(await services.secureStorage.getPinHash()).toBeNull();
+  });
+
   test('stores no row when the keychain write fails', async () => {
     jest
       .spyOn(services.secureStorage, 'setPinHash')
