@@ -1,5 +1,4 @@
 // The way to every screen and dialog, for checks that apply to all of them.
-import { screen } from '@testing-library/react-native';
 import {
   confirmDialog,
   enterPin,
