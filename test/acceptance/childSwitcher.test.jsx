@@ -34,7 +34,8 @@ describe('with two children', () => {
   });
 
   test('shows a different animal for each child', () => {
-    const getAnimal = name => getChip(name).findByType(Avatar).props.animal;
+    const getAnimal = name =>
+      getChip(name).findByType(Avatar.type).props.animal;
 
     expect(getAnimal('Ada')).not.toBe(getAnimal('Ben'));
   });

@@ -200,7 +200,9 @@ describe('the species of a new habit', () => {
     await pressTestId('habit-save');
     await returnToGarden();
 
-    const seedImages = getTile('Read').findAllByType(PLANT_IMAGES.palm.seed);
+    const seedImages = getTile('Read').findAllByType(
+      PLANT_IMAGES.palm.seed.type,
+    );
     expect(seedImages).toHaveLength(1);
   });
 });
